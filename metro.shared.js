@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+// Uniwind joins its paths onto the working directory.
+const fromCwd = (file) => path.relative(process.cwd(), path.join(__dirname, file));
+
+module.exports = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  return withUniwindConfig(config, {
+    cssEntryFile: fromCwd('src/global.css'),
+    dtsFile: fromCwd('src/uniwind-types.d.ts'),
+  });
+};

@@ -1,0 +1,2 @@
+// Uniwind compiles stylesheets in Metro, so Jest has none.
+module.exports = {};
