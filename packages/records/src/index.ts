@@ -1,0 +1,3 @@
+export * from './entities.ts';
+export * from './envelope.ts';
+export * from './limits.ts';

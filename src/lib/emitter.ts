@@ -1,0 +1,17 @@
+export type Unsubscribe = () => void;
+
+export type Emitter<T> = {
+  subscribe: (listener: (event: T) => void) => Unsubscribe;
+  emit: (event: T) => void;
+};
+
+export function createEmitter<T = void>(): Emitter<T> {
+  const listeners = new Set<(event: T) => void>();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+  };
+}
