@@ -1,0 +1,105 @@
+import type { Unsubscribe } from '@/lib/emitter';
+import type { DriverListener } from '@/services/device-driver';
+import { DRIVER_TIMEOUT_MS, type DriverFailure, toDriverFailure } from '@/services/driver-failure';
+
+import type { Connections, DeviceLink } from './connections';
+import type { WritableDeviceStates } from './device-states';
+
+const OFFLINE_AFTER_MS = 5 * 60_000;
+const CHECK_EVERY_MS = 5_000;
+const RECOVER_EVERY_MS = 15_000;
+/** A connection gets this long to come up, or back, before its devices turn grey. */
+const GRACE_MS = DRIVER_TIMEOUT_MS;
+
+type WatchOptions = {
+  connectionId: string;
+  links: readonly DeviceLink[];
+  connections: Connections;
+  states: WritableDeviceStates;
+  recover(deviceId: string): void;
+};
+
+/** Feeds one connection's reports into the state map, and decides when its devices are Offline. */
+export function watchConnection({ connectionId, links, connections, states, recover }: WatchOptions): Unsubscribe {
+  const devicesByHandle = new Map<string, string[]>();
+  for (const { handle, deviceId } of links)
+    devicesByHandle.set(handle, [...(devicesByHandle.get(handle) ?? []), deviceId]);
+
+  const startedAt = Date.now();
+  const vouchedAt = new Map<string, number>();
+  /** The far end has said that these are gone, and will say when they are back. */
+  const reportedGone = new Set<string>();
+  let allVouchedAt = 0;
+  let lostAt: number | null = null;
+  let recoveredAt = startedAt;
+  let stopped = false;
+  let unsubscribe: Unsubscribe | undefined;
+
+  const health = (): 'connected' | DriverFailure | undefined => connections.state.getState().health[connectionId];
+
+  function setHealth(next: 'connected' | DriverFailure): void {
+    lostAt = next === 'connected' ? null : (lostAt ?? Date.now());
+    if (health() !== next)
+      connections.state.setState((state) => ({ health: { ...state.health, [connectionId]: next } }));
+  }
+
+  const listener: DriverListener = {
+    onReport: (handle, report) => {
+      if (stopped) return;
+      setHealth('connected');
+      if (report.reachable) reportedGone.delete(handle);
+      else reportedGone.add(handle);
+      devicesByHandle.get(handle)?.forEach((deviceId) => states.report(deviceId, report));
+    },
+    onAlive: (handles) => {
+      if (stopped) return;
+      setHealth('connected');
+      if (handles) handles.forEach((handle) => vouchedAt.set(handle, Date.now()));
+      else allVouchedAt = Date.now();
+    },
+    onLost: (failure) => {
+      if (stopped) return;
+      setHealth(failure);
+      const mark = failure.code === 'unauthorized' ? states.markOffline : states.markStale;
+      links.forEach(({ deviceId }) => mark(deviceId));
+    },
+  };
+
+  function isSilent({ deviceId, handle }: DeviceLink, now: number): boolean {
+    if (lostAt !== null) return now - lostAt >= GRACE_MS;
+    const heardAt = Math.max(states.get(deviceId).updatedAt ?? 0, vouchedAt.get(handle) ?? 0, allVouchedAt);
+    return now - startedAt >= GRACE_MS && now - heardAt >= OFFLINE_AFTER_MS;
+  }
+
+  async function subscribe(): Promise<void> {
+    try {
+      const driver = await connections.driver(connectionId);
+      const handles = [...devicesByHandle.keys()].map((handle) => ({ handle }));
+      if (!stopped) unsubscribe ??= driver.subscribe(handles, listener);
+    } catch (error) {
+      listener.onLost(toDriverFailure(error));
+    }
+  }
+
+  function check(): void {
+    const now = Date.now();
+    const isRecoveryDue = now - recoveredAt >= RECOVER_EVERY_MS;
+    if (isRecoveryDue) recoveredAt = now;
+    if (isRecoveryDue && !unsubscribe) void subscribe();
+    for (const link of links) {
+      const { status, values } = states.get(link.deviceId);
+      if (status === 'offline') {
+        if (isRecoveryDue && lostAt === null && !reportedGone.has(link.handle)) recover(link.deviceId);
+      } else if (isSilent(link, now)) states.markOffline(link.deviceId);
+      else if (values.runEndsAt !== undefined) states.refresh(link.deviceId);
+    }
+  }
+
+  void subscribe();
+  const timer = setInterval(check, CHECK_EVERY_MS);
+  return () => {
+    stopped = true;
+    clearInterval(timer);
+    unsubscribe?.();
+  };
+}
