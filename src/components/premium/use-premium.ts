@@ -1,0 +1,3 @@
+export function useOpenUpgrade(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,58 @@
+import { useForm } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { cleanName } from '@/domain/records/name';
+
+import { nameError } from '../feedback/messages';
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { TextField } from './text-field';
+
+type NameFormProps = {
+  name: string;
+  /** Returns whether it was saved; if not, the sheet stays open with what was typed. */
+  onSave: (name: string) => boolean;
+  onClose: () => void;
+};
+
+function NameForm({ name, onSave, onClose }: NameFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { name },
+    onSubmit: ({ value }) => {
+      if (onSave(cleanName(value.name))) onClose();
+    },
+  });
+  const submit = (): void => void form.handleSubmit();
+  return (
+    <>
+      <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
+        {(field) => (
+          <TextField
+            label={t('common.name')}
+            value={field.state.value}
+            error={field.state.meta.errors[0]}
+            onChangeText={field.handleChange}
+            onSubmitEditing={submit}
+            selectTextOnFocus
+          />
+        )}
+      </form.Field>
+      <Button label={t('common.save')} onPress={submit} />
+    </>
+  );
+}
+
+/** Renames anything, by the one rule for names. */
+export function NameSheet({
+  visible,
+  title,
+  ...form
+}: NameFormProps & { visible: boolean; title: string }): ReactElement {
+  return (
+    <Sheet visible={visible} title={title} onClose={form.onClose}>
+      <NameForm {...form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+export const GUTTER = 16;
+export const GAP = 12;
+export const RAIL_WIDTH = 232;
+export const TAB_BAR_HEIGHT = 66;
+
+const WIDE_FROM = 900;
+
+/** Whether the window has room for the rail, and for controls beside the plan. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** How many cards of at least this width fit between the gutters. */
+export function columnsFor(width: number, minCardWidth: number): number {
+  return Math.max(1, Math.floor((width - 2 * GUTTER + GAP) / (minCardWidth + GAP)));
+}

@@ -1,0 +1,7 @@
+import type { Homes } from '../homes';
+
+export type Entitlement = object;
+
+export function createEntitlement(_options: { homes: Homes }): Entitlement {
+  return {};
+}

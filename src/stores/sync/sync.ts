@@ -1,0 +1,7 @@
+import type { Homes } from '../homes';
+
+export type Sync = object;
+
+export function createSync(_options: { homes: Homes }): Sync {
+  return {};
+}
