@@ -1,0 +1,5 @@
+import type { Cloud } from '@/services/cloud';
+
+export function createCloud(): Cloud | null {
+  return {};
+}

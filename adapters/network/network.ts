@@ -1,0 +1,2 @@
+/** The transports that network drivers are handed. */
+export type Network = { fetch: typeof fetch };

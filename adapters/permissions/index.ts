@@ -1,0 +1,5 @@
+import type { Permissions } from '@/services/permissions';
+
+export function createPermissions(): Permissions {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function NotifierPanel(): null {
+  return null;
+}

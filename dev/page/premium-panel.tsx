@@ -1,0 +1,3 @@
+export function PremiumPanel(): null {
+  return null;
+}

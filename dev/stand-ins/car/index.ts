@@ -1,0 +1,5 @@
+import type { CarScreen } from '@/services/car-screen';
+
+export function standInCarScreen(): CarScreen {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Cloud } from '@/services/cloud';
+
+export function standInCloud(): Cloud {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DriverDefinition } from '@/services/device-driver';
+
+export function standInNativeDrivers(): DriverDefinition[] {
+  return [];
+}

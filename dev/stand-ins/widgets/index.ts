@@ -1,0 +1,5 @@
+import type { HomeWidgets } from '@/services/home-widgets';
+
+export function standInHomeWidgets(): HomeWidgets {
+  return {};
+}

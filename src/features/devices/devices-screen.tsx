@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/screen';
+
+export function DevicesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('shell.sections.Devices')} leading="menu">
+      {null}
+    </Screen>
+  );
+}

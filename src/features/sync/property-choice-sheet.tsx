@@ -1,0 +1,3 @@
+export function PropertyChoiceSheet(): null {
+  return null;
+}
