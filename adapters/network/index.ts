@@ -1,5 +1,23 @@
-import type { Network } from './network';
+import Zeroconf from 'react-native-zeroconf';
+
+import { listenTo, type Network } from './network';
+
+/** React Native's WebSocket takes headers, which the DOM's types leave out. */
+type PhoneWebSocket = new (url: string, protocols: null, options: { headers?: Record<string, string> }) => WebSocket;
 
 export function createNetwork(): Network {
-  return { fetch: (...args) => fetch(...args) };
+  return {
+    fetch: (url, init) => fetch(url, init),
+    openSocket: (url, listener, headers) =>
+      listenTo(new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers }), listener),
+    browse: (type, onService) => {
+      const zeroconf = new Zeroconf();
+      zeroconf.on('resolved', onService);
+      zeroconf.scan({ type, protocol: 'tcp' });
+      return () => {
+        zeroconf.stop();
+        zeroconf.removeDeviceListeners();
+      };
+    },
+  };
 }

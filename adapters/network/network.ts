@@ -1,2 +1,32 @@
-/** The transports that network drivers are handed. */
-export type Network = { fetch: typeof fetch };
+import type { Unsubscribe } from '@/lib/emitter';
+
+export type SocketListener = {
+  onOpen(): void;
+  onText(text: string): void;
+  /** Also when the socket never opened. */
+  onClose(): void;
+};
+
+export type Socket = { send(text: string): void; close(): void };
+
+/** Each must be listed in `NSBonjourServices`, as `_<type>._tcp`. */
+export type ServiceType = 'home-assistant' | 'shelly' | 'http';
+
+/** What a device says of itself over mDNS. Anyone on the network can say anything. */
+export type Service = { name: string; addresses: readonly string[]; port: number; txt: Record<string, string> };
+
+/** The transports that network drivers are handed. Drivers use them through `http.ts` and `channel.ts`. */
+export type Network = {
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  openSocket(url: string, listener: SocketListener, headers?: Record<string, string>): Socket;
+  browse(type: ServiceType, onService: (service: Service) => void): Unsubscribe;
+};
+
+/** Wires up a phone's, a browser's or Node's WebSocket. */
+export function listenTo(socket: WebSocket, listener: SocketListener): Socket {
+  socket.onopen = listener.onOpen;
+  socket.onmessage = ({ data }) => listener.onText(String(data));
+  socket.onerror = listener.onClose;
+  socket.onclose = listener.onClose;
+  return socket;
+}
