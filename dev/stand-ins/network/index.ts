@@ -1,5 +1,9 @@
-import type { Network } from '../../../adapters/network/network';
+import { listenTo, type Network } from '../../../adapters/network/network';
 
 export function standInNetwork(): Network {
-  return { fetch: (...args) => fetch(...args) };
+  return {
+    fetch: (url, init) => fetch(url, init),
+    openSocket: (url, listener) => listenTo(new WebSocket(url), listener),
+    browse: () => () => undefined,
+  };
 }
