@@ -7,6 +7,7 @@ import type { WritableDeviceStates } from './device-states';
 
 const OFFLINE_AFTER_MS = 5 * 60_000;
 const CHECK_EVERY_MS = 5_000;
+const SUSPENDED_AFTER_MS = 20_000;
 const RECOVER_EVERY_MS = 15_000;
 /** A connection gets this long to come up, or back, before its devices turn grey. */
 const GRACE_MS = DRIVER_TIMEOUT_MS;
@@ -25,13 +26,14 @@ export function watchConnection({ connectionId, links, connections, states, reco
   for (const { handle, deviceId } of links)
     devicesByHandle.set(handle, [...(devicesByHandle.get(handle) ?? []), deviceId]);
 
-  const startedAt = Date.now();
+  let listeningSince = Date.now();
+  let checkedAt = listeningSince;
   const vouchedAt = new Map<string, number>();
   /** The far end has said that these are gone, and will say when they are back. */
   const reportedGone = new Set<string>();
   let allVouchedAt = 0;
   let lostAt: number | null = null;
-  let recoveredAt = startedAt;
+  let recoveredAt = listeningSince;
   let stopped = false;
   let unsubscribe: Unsubscribe | undefined;
 
@@ -66,9 +68,10 @@ export function watchConnection({ connectionId, links, connections, states, reco
   };
 
   function isSilent({ deviceId, handle }: DeviceLink, now: number): boolean {
+    if (now - listeningSince < GRACE_MS) return false;
     if (lostAt !== null) return now - lostAt >= GRACE_MS;
     const heardAt = Math.max(states.get(deviceId).updatedAt ?? 0, vouchedAt.get(handle) ?? 0, allVouchedAt);
-    return now - startedAt >= GRACE_MS && now - heardAt >= OFFLINE_AFTER_MS;
+    return now - heardAt >= OFFLINE_AFTER_MS;
   }
 
   async function subscribe(): Promise<void> {
@@ -83,6 +86,9 @@ export function watchConnection({ connectionId, links, connections, states, reco
 
   function check(): void {
     const now = Date.now();
+    // A late check means that the app was suspended, and could not have heard anything.
+    if (now - checkedAt > SUSPENDED_AFTER_MS) listeningSince = now;
+    checkedAt = now;
     const isRecoveryDue = now - recoveredAt >= RECOVER_EVERY_MS;
     if (isRecoveryDue) recoveredAt = now;
     if (isRecoveryDue && !unsubscribe) void subscribe();
