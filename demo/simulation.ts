@@ -6,6 +6,7 @@ import type { DeviceDriver, DeviceReport, DriverListener } from '@/services/devi
 import { DriverFailure } from '@/services/driver-failure';
 
 import { advance, isBusy, type Mechanism, obey } from './behaviour';
+import { simulatedCamera } from './camera';
 import { simulatedEnergyHistory } from './energy-history';
 
 const TICK_MS = 500;
@@ -99,6 +100,7 @@ export function createSimulation(deviceOf: (handle: string) => SimulatedDevice |
         if (listeners.size === 0) close();
       };
     },
+    cameraSource: async ({ handle }) => simulatedCamera(deviceOf(handle)?.id ?? handle),
     energyHistory: async (_link, period) => simulatedEnergyHistory(period),
   };
 }

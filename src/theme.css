@@ -6,6 +6,7 @@
       --color-on-accent: #1B1B1B;
       --color-white: #FFFFFF;
       --color-black: #000000;
+      --color-scrim: #000000B3;
       --color-alarm: #DC2626;
       --color-star: #F59E0B;
       --color-tint-light: #FBBF24;
@@ -52,6 +53,7 @@
       --color-on-accent: #1B1B1B;
       --color-white: #FFFFFF;
       --color-black: #000000;
+      --color-scrim: #000000B3;
       --color-alarm: #DC2626;
       --color-star: #F59E0B;
       --color-tint-light: #FBBF24;

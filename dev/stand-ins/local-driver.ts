@@ -13,7 +13,8 @@ export const localSwitches = createSwitches('local-driver', { silent: false, fai
 
 const simulation = createSimulation(villaModelOf);
 const commands: { handle: string; control: string; value: Value; at: number }[] = [];
-expose('local', { switches: localSwitches, commands, change: simulation.change, simulation });
+const viewers = new Set<{ handle: string }>();
+expose('local', { switches: localSwitches, commands, viewers, change: simulation.change, simulation });
 
 /** Answers as the switches say: at once, late, with a failure, or never. */
 function answer<T>(work: () => Promise<T>): Promise<T> {
@@ -26,8 +27,9 @@ function answer<T>(work: () => Promise<T>): Promise<T> {
   });
 }
 
+const speaks = (): boolean => !localSwitches.getState().silent;
+
 function unlessSilent(listener: DriverListener): DriverListener {
-  const speaks = (): boolean => !localSwitches.getState().silent;
   return {
     ...listener,
     onReport: (handle, report) => speaks() && listener.onReport(handle, report),
@@ -58,6 +60,20 @@ export const localDriver: DriverDefinition = {
     readState: (link) => answer(() => simulation.readState(link)),
     subscribe: (links, listener) => simulation.subscribe(links, unlessSilent(listener)),
     energyHistory: (link, period) => answer(async () => simulation.energyHistory?.(link, period) ?? null),
+    cameraSource: async (link) => {
+      const camera = await answer(async () => simulation.cameraSource?.(link));
+      return {
+        watch: (listener) => {
+          const viewer = { handle: link.handle };
+          viewers.add(viewer);
+          const stop = camera?.watch?.({ ...listener, onFrame: (uri) => speaks() && listener.onFrame(uri) });
+          return () => {
+            viewers.delete(viewer);
+            stop?.();
+          };
+        },
+      };
+    },
     send: (link, control, value) => {
       commands.push({ handle: link.handle, control, value, at: performance.now() });
       return answer(() => simulation.send(link, control, value));

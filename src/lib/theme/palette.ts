@@ -4,6 +4,8 @@ const constant = {
   onAccent: '#1B1B1B',
   white: '#FFFFFF',
   black: '#000000',
+  /** Under white text on a picture. */
+  scrim: '#000000B3',
   alarm: '#DC2626',
   star: '#F59E0B',
   tintLight: '#FBBF24',
