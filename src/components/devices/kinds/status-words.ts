@@ -1,0 +1,99 @@
+import { type Controllable, type DeviceValues, offeredReadings, valueOf } from '@/domain/devices/capabilities';
+import { alarmOf, isSwitchedOff, isTravelling } from '@/domain/devices/condition';
+import type { LiveDevice } from '@/domain/devices/live-device';
+import { i18n } from '@/lib/i18n';
+
+import { currentFormat, degrees, describeValue, joinFacts } from '../../controls/words';
+
+export type StatusWords = {
+  /** One line, such as "On · 70%". */
+  summary: string;
+  /** The short value that a marker carries, such as "21°". */
+  badge: string | null;
+};
+
+type Teller = (device: Controllable, values: DeviceValues) => StatusWords | null;
+
+function said(device: Controllable, values: DeviceValues, name: keyof DeviceValues): string | null {
+  const value = valueOf(values, name);
+  return value === undefined ? null : describeValue(device, name, value);
+}
+
+const alarm: Teller = (device, values) => {
+  const cause = alarmOf(values);
+  if (!cause) return null;
+  const summary = joinFacts([said(device, values, cause)]);
+  return { summary, badge: i18n.t(cause === 'activity' ? 'devices.status.fault' : `devices.control.${cause}`) };
+};
+
+const mowing: Teller = (device, values) => {
+  if (!device.capabilities.includes('mow') || values.activity === undefined) return null;
+  return { summary: joinFacts([said(device, values, 'activity'), said(device, values, 'battery')]), badge: null };
+};
+
+const opening: Teller = (device, values) => {
+  const { position } = values;
+  const isPartWay = position !== undefined && position > 0 && position < 100;
+  const badge = isPartWay ? currentFormat().percent(position) : null;
+  if (isTravelling(values)) return { summary: joinFacts([said(device, values, 'activity'), badge]), badge };
+  return position === undefined ? null : { summary: describeValue(device, 'position', position), badge };
+};
+
+const climate: Teller = (device, values) => {
+  const { temperature, targetTemperature, activity, mode, heat } = values;
+  if (targetTemperature === undefined && mode === undefined && heat === undefined) return null;
+  const now = temperature === undefined ? null : degrees(temperature);
+  const shown = temperature ?? targetTemperature;
+  const badge = shown === undefined ? null : degrees(shown, 0);
+  if (isSwitchedOff(values)) return { summary: joinFacts([i18n.t('devices.value.on.false'), now]), badge };
+  if (targetTemperature === undefined) {
+    return { summary: joinFacts([said(device, values, 'mode') ?? said(device, values, 'heat'), now]), badge };
+  }
+  const target = degrees(targetTemperature);
+  const goal = activity === 'heating' || activity === 'cooling' ? activity : 'set';
+  return { summary: `${i18n.t(`devices.goal.${goal}`)} ${target}`, badge };
+};
+
+const switched: Teller = (device, values) => {
+  const { on, runMinutes, powerW } = values;
+  if (on === undefined) return null;
+  if (!on) return { summary: i18n.t('devices.value.on.false'), badge: null };
+  if (device.kind === 'irrigation' || runMinutes !== undefined) {
+    const badge = said(device, values, 'runMinutes');
+    return { summary: joinFacts([i18n.t('devices.status.watering'), badge]), badge };
+  }
+  const badge = powerW ? describeValue(device, 'powerW', powerW) : null;
+  return { summary: joinFacts([i18n.t('devices.value.on.true'), said(device, values, 'brightness') ?? badge]), badge };
+};
+
+const measuring: Teller = (device, values) => {
+  const known = offeredReadings(device).filter((name) => values[name] !== undefined);
+  const [first, second] = known;
+  if (!first) return null;
+  const { temperature, powerW, open } = values;
+  const value = said(device, values, first);
+  if (first === 'powerW' && powerW !== undefined && powerW < 0) {
+    const power = describeValue(device, 'powerW', -powerW);
+    return { summary: i18n.t('devices.status.exporting', { power }), badge: value };
+  }
+  const isMinor = second === undefined || second === 'battery' || second === 'energyKwh';
+  const summary = joinFacts([value, isMinor ? null : said(device, values, second)]);
+  if (open) return { summary: describeValue(device, 'open', true), badge: describeValue(device, 'open', true) };
+  if (first === 'temperature' && temperature !== undefined) return { summary, badge: degrees(temperature, 0) };
+  return { summary, badge: typeof values[first] === 'number' && first !== 'battery' ? value : null };
+};
+
+/** The first that has something to say speaks. None asks for the kind to know what the device can do. */
+const TELLERS = [alarm, mowing, opening, climate, switched, measuring];
+
+export function statusWords(device: Controllable, { status, values, updatedAt }: LiveDevice): StatusWords {
+  if (status === 'unlinked')
+    return { summary: i18n.t('devices.status.unlinked'), badge: i18n.t('devices.status.setUp') };
+  if (status === 'offline')
+    return { summary: i18n.t('devices.status.offline'), badge: i18n.t('devices.status.offline') };
+  for (const tell of TELLERS) {
+    const words = tell(device, values);
+    if (words) return words;
+  }
+  return { summary: i18n.t(updatedAt === null ? 'devices.status.connecting' : 'devices.status.online'), badge: null };
+}

@@ -1,0 +1,43 @@
+import type { Controllable, DeviceValues } from './capabilities';
+import type { LiveDevice } from './live-device';
+
+/** How a marker, card or favorite is drawn. */
+export type DeviceLook = 'active' | 'idle' | 'pending' | 'alarm' | 'offline' | 'unlinked';
+
+/** What calls for the owner at once. */
+export function alarmOf({ smoke, leak, activity }: DeviceValues): 'smoke' | 'leak' | 'activity' | null {
+  if (smoke) return 'smoke';
+  if (leak) return 'leak';
+  return activity === 'error' ? 'activity' : null;
+}
+
+export function isTravelling({ activity }: DeviceValues): boolean {
+  return activity === 'opening' || activity === 'closing';
+}
+
+export function isSwitchedOff({ on, heat, mode }: DeviceValues): boolean {
+  return on === false || heat === false || mode === 'off';
+}
+
+/** Whether the device is doing something. Values decide, so that it holds whatever kind the owner chose. */
+export function isActive(values: DeviceValues): boolean {
+  const { on, heat, mode, position, activity, open, motion, reading, powerW, targetTemperature } = values;
+  if (alarmOf(values)) return true;
+  if (isSwitchedOff(values)) return false;
+  if (on || heat || mode !== undefined || targetTemperature !== undefined) return true;
+  if (isTravelling(values) || activity === 'mowing' || activity === 'returning') return true;
+  if (position !== undefined) return position > 0;
+  return Boolean(open || motion || reading === true || powerW);
+}
+
+export function lookOf({ status, values, pending }: LiveDevice): DeviceLook {
+  if (status !== 'online') return status;
+  if (pending.length > 0) return 'pending';
+  if (alarmOf(values)) return 'alarm';
+  return isActive(values) ? 'active' : 'idle';
+}
+
+/** Opening one of these lets people in, so the app asks first. */
+export function isEntrance({ traits }: Controllable): boolean {
+  return traits.deviceClass === 'garage' || traits.deviceClass === 'gate' || traits.deviceClass === 'door';
+}
