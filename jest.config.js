@@ -9,7 +9,6 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@iternio',
   'uniwind',
-  'home-assistant-js-websocket',
   'jose',
   'polylabel',
   'tinyqueue',
