@@ -4,7 +4,7 @@ import { DRIVER_TIMEOUT_MS, DriverFailure, toDriverFailure } from '@/services/dr
 
 import type { Network } from '../../network/network';
 import type { Login } from './login';
-import { type CameraRequest, createCameraRequest, pictureUri, readPictures } from './pictures';
+import { createCameraRequest, pictureUri, readPictures } from './pictures';
 
 const SNAPSHOT_EVERY_MS = 750;
 const RETRY_AFTER_MS = 3_000;
@@ -15,9 +15,14 @@ type HttpCamera = {
   /** Of a snapshot or an MJPEG stream. Asked for anew for each request, since a hub signs its addresses. */
   url: () => Promise<string>;
   login?: Login;
+  /** For a browser, which may show a hub's picture but not read it. */
+  preload?: (url: string) => Promise<void>;
 };
 
-function watchPictures(request: CameraRequest, url: HttpCamera['url'], listener: CameraListener): Unsubscribe {
+/** One request. It offers each picture unencoded, since most of a fast stream are dropped. */
+type LoadPictures = (signal: AbortSignal, offer: (toUri: () => string) => void) => Promise<void>;
+
+function watchPictures(load: LoadPictures, listener: CameraListener): Unsubscribe {
   let controller: AbortController;
   let timer: ReturnType<typeof setTimeout>;
   let shownAt = 0;
@@ -42,11 +47,11 @@ function watchPictures(request: CameraRequest, url: HttpCamera['url'], listener:
     const { signal } = (controller = new AbortController());
     expectPicture();
     try {
-      await readPictures(await request(await url(), signal), (picture) => {
+      await load(signal, (toUri) => {
         if (signal.aborted || Math.abs(Date.now() - shownAt) < SHORTEST_FRAME_MS) return;
         expectPicture();
         shownAt = Date.now();
-        listener.onFrame(pictureUri(picture));
+        listener.onFrame(toUri());
       });
       if (signal.aborted) return;
       stop();
@@ -61,7 +66,15 @@ function watchPictures(request: CameraRequest, url: HttpCamera['url'], listener:
 }
 
 /** Frames from an address that serves snapshots or MJPEG; the reply tells which. */
-export function httpCameraSource(network: Network, { url, login }: HttpCamera): Required<Pick<CameraSource, 'watch'>> {
+export function httpCameraSource(
+  network: Network,
+  { url, login, preload }: HttpCamera,
+): Required<Pick<CameraSource, 'watch'>> {
   const request = createCameraRequest(network, login);
-  return { watch: (listener) => watchPictures(request, url, listener) };
+  const load: LoadPictures = async (signal, offer) => {
+    const address = await url();
+    if (preload) return preload(address).then(() => offer(() => address));
+    return readPictures(await request(address, signal), (picture) => offer(() => pictureUri(picture)));
+  };
+  return { watch: (listener) => watchPictures(load, listener) };
 }

@@ -140,6 +140,8 @@ export function controlOptions(device: Controllable, control: ChoiceControl): re
 export function offeredControls(device: Controllable): Control[] {
   return CONTROLS.filter((control) => {
     if (!device.capabilities.includes(control)) return false;
+    // Many relays have a timer, which means watering only once the owner calls the relay irrigation.
+    if (control === 'runMinutes' && device.kind !== 'irrigation') return false;
     if (!isNumericControl(control)) return true;
     const { min, max } = controlRange(device, control);
     return min <= max;
