@@ -1,6 +1,7 @@
 import type { Value } from '@domaplan/records';
 
 import type { Capability, Controllable } from '@/domain/devices/capabilities';
+import { hueName } from '@/domain/devices/hue';
 import { type Format, formatFor } from '@/lib/format';
 import { currentLanguage, i18n } from '@/lib/i18n';
 import { TRANSLATIONS } from '@/translations';
@@ -69,6 +70,7 @@ function describeNumber({ traits }: Controllable, name: string, value: number): 
 /** The value of a control or a reading as the owner reads it: "70%", "Closed", "Cool". */
 export function describeValue(device: Controllable, name: string, value: Value): string {
   if (typeof value === 'number') return describeNumber(device, name, value);
+  if (name === 'color') return i18n.t(`devices.hue.${hueName(String(value))}`);
   const words = lookUp<Record<string, string>>(currentTexts().value, name === 'heat' ? 'on' : name);
   const plain = String(value).replaceAll('_', ' ');
   return lookUp(words, String(value)) ?? plain.charAt(0).toUpperCase() + plain.slice(1);

@@ -1,13 +1,15 @@
-import type { Controllable, DeviceValues } from './capabilities';
+import type { Controllable, DeviceValues, Reading } from './capabilities';
 import type { LiveDevice } from './live-device';
+import type { Wish } from './wish';
 
 /** How a marker, card or favorite is drawn. */
 export type DeviceLook = 'active' | 'idle' | 'pending' | 'alarm' | 'offline' | 'unlinked';
 
 /** What calls for the owner at once. */
-export function alarmOf({ smoke, leak, activity }: DeviceValues): 'smoke' | 'leak' | 'activity' | null {
+export function alarmOf({ traits }: Controllable, { smoke, leak, reading, activity }: DeviceValues): Reading | null {
   if (smoke) return 'smoke';
   if (leak) return 'leak';
+  if (reading === true && (traits.deviceClass === 'co' || traits.deviceClass === 'gas')) return 'reading';
   return activity === 'error' ? 'activity' : null;
 }
 
@@ -22,7 +24,7 @@ export function isSwitchedOff({ on, heat, mode }: DeviceValues): boolean {
 /** Whether the device is doing something. Values decide, so that it holds whatever kind the owner chose. */
 export function isActive(values: DeviceValues): boolean {
   const { on, heat, mode, position, activity, open, motion, reading, powerW, targetTemperature } = values;
-  if (alarmOf(values)) return true;
+  if (values.smoke || values.leak || activity === 'error') return true;
   if (isSwitchedOff(values)) return false;
   if (on || heat || mode !== undefined || targetTemperature !== undefined) return true;
   if (isTravelling(values) || activity === 'mowing' || activity === 'returning') return true;
@@ -30,14 +32,19 @@ export function isActive(values: DeviceValues): boolean {
   return Boolean(open || motion || reading === true || powerW);
 }
 
-export function lookOf({ status, values, pending }: LiveDevice): DeviceLook {
+export function lookOf(device: Controllable, { status, values, pending }: LiveDevice): DeviceLook {
   if (status !== 'online') return status;
   if (pending.length > 0) return 'pending';
-  if (alarmOf(values)) return 'alarm';
+  if (alarmOf(device, values)) return 'alarm';
   return isActive(values) ? 'active' : 'idle';
 }
 
 /** Opening one of these lets people in, so the app asks first. */
 export function isEntrance({ traits }: Controllable): boolean {
   return traits.deviceClass === 'garage' || traits.deviceClass === 'gate' || traits.deviceClass === 'door';
+}
+
+export function opensEntrance(device: Controllable, { control, value }: Wish, { position = 0 }: DeviceValues): boolean {
+  if (!isEntrance(device)) return false;
+  return control === 'position' ? Number(value) > position : control === 'move' && value === 'open';
 }

@@ -23,7 +23,7 @@ export function describeDevice(device: Controllable, live: LiveDevice): DeviceDe
   if (last?.live === live && last.language === i18n.language) return last.description;
 
   const { icon, activeIcon = icon, tint } = kindOf(device);
-  const look = lookOf(live);
+  const look = lookOf(device, live);
   const active = live.status === 'online' && isActive(live.values);
   const description: DeviceDescription = {
     ...statusWords(device, live),

@@ -3,7 +3,7 @@ import { alarmOf, isSwitchedOff, isTravelling } from '@/domain/devices/condition
 import type { LiveDevice } from '@/domain/devices/live-device';
 import { i18n } from '@/lib/i18n';
 
-import { currentFormat, degrees, describeValue, joinFacts } from '../../controls/words';
+import { controlName, currentFormat, degrees, describeValue, joinFacts } from '../../controls/words';
 
 export type StatusWords = {
   /** One line, such as "On · 70%". */
@@ -20,10 +20,10 @@ function said(device: Controllable, values: DeviceValues, name: keyof DeviceValu
 }
 
 const alarm: Teller = (device, values) => {
-  const cause = alarmOf(values);
+  const cause = alarmOf(device, values);
   if (!cause) return null;
-  const summary = joinFacts([said(device, values, cause)]);
-  return { summary, badge: i18n.t(cause === 'activity' ? 'devices.status.fault' : `devices.control.${cause}`) };
+  const name = cause === 'activity' ? i18n.t('devices.status.fault') : controlName(cause, device);
+  return { summary: joinFacts([cause === 'reading' && name, said(device, values, cause)]), badge: name };
 };
 
 const mowing: Teller = (device, values) => {
