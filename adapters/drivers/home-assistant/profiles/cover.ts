@@ -20,7 +20,7 @@ export const cover: Profile = {
     return {
       kind: 'shutter',
       capabilities: offered({ position: takesPosition, move: move.length > 0, open: !takesPosition, activity: true }),
-      traits: { options: { move }, deviceClass: classOf(entity) },
+      traits: { options: { move }, deviceClass: classOf(entity)?.replace('shade', 'blind') },
       values: {
         position,
         open: isKnown && (!takesPosition || Number.isNaN(position)) ? state !== 'closed' : undefined,
