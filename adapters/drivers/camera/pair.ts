@@ -3,11 +3,12 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import { z } from 'zod';
 
 import type { Pairing, SignInInput } from '@/services/device-driver';
-import { DriverFailure, toDriverFailure, withDeadline } from '@/services/driver-failure';
+import { DriverFailure, toDriverFailure } from '@/services/driver-failure';
 
 import { parseAddress } from '../../network/address';
 import { openRequest, readBytes } from '../../network/http';
 import type { Network } from '../../network/network';
+import { bounded } from '../../network/waiting';
 import { basicAuthorization } from './login';
 import { contentType, createCameraRequest, pictureUri, readPictures } from './pictures';
 import { TEXTS } from './texts';
@@ -54,7 +55,7 @@ export function checkCamera(
   camera: Camera,
   hangUp = new AbortController(),
 ): Promise<'hls' | 'pictures'> {
-  return withDeadline(() => formatOf(network, camera, hangUp.signal)).finally(() => hangUp.abort());
+  return bounded(() => formatOf(network, camera, hangUp.signal)).finally(() => hangUp.abort());
 }
 
 /** A stray `%` in a pasted password stands for itself. */
