@@ -3,6 +3,7 @@ import { DriverFailure } from '@/services/driver-failure';
 
 import type { Network } from '../../network/network';
 import { supervise } from '../../network/supervisor';
+import { followingAddress, type SaveCredentials } from '../saved-address';
 import { hubCamera } from './camera';
 import { sendWish } from './commands';
 import { listDevices } from './devices';
@@ -11,25 +12,13 @@ import { locateHub } from './locate';
 import { startSession } from './session';
 import type { TimedRuns } from './timed-runs';
 
-type HubOptions = {
-  network: Network;
-  credentials: Credentials;
-  save(credentials: Credentials): Promise<void>;
-  runs: TimedRuns;
-};
-
-export function openHub({ network, credentials, save, runs }: HubOptions): DeviceDriver {
-  const { secret } = credentials;
-  let { settings } = credentials;
-
+export function openHub(network: Network, initial: Credentials, save: SaveCredentials, runs: TimedRuns): DeviceDriver {
+  const credentials = followingAddress(initial, save);
   const hub = supervise(async (signal) => {
+    const { settings, secret } = credentials.get();
     if (!secret) throw new DriverFailure('unauthorized');
     const { socket, address } = await locateHub(network, settings, secret, signal);
-    if (address !== settings.address && address !== settings.remoteAddress) {
-      settings = { ...settings, address };
-      // An address that could not be saved is found again next time.
-      await save({ settings, secret }).catch(() => undefined);
-    }
+    if (address !== settings.remoteAddress) await credentials.moveTo(address);
     return startSession(socket, address, runs);
   });
 

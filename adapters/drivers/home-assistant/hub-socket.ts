@@ -4,11 +4,11 @@ import { type Channel, openChannel } from '../../network/channel';
 import { asFields, asText, type Fields } from '../../network/loose';
 import type { Network } from '../../network/network';
 import { bounded } from '../../network/waiting';
-import { refusedBecause, TEXTS } from './texts';
+import { refusedBy } from '../refusal';
+import { TEXTS } from './texts';
 
 /** The registry of a hub with 20,000 entities, disabled ones included, fits in this. */
 const LONGEST_TEXT = 16_000_000;
-const LONGEST_REASON = 200;
 
 export type HubSocket = {
   channel: Channel;
@@ -19,9 +19,9 @@ export type HubSocket = {
 };
 
 function refusal({ code, message }: Fields): DriverFailure {
-  const reason = (asText(message) ?? String(code)).replace(/^Validation error: |\.$/g, '').slice(0, LONGEST_REASON);
+  const reason = (asText(message) ?? String(code)).replace('Validation error: ', '');
   const isReadOnly = code === 'unauthorized' || reason === 'Unauthorized';
-  return new DriverFailure('refused', { advice: isReadOnly ? TEXTS.readOnly : refusedBecause(reason) });
+  return isReadOnly ? new DriverFailure('refused', { advice: TEXTS.readOnly }) : refusedBy(TEXTS.title.en, reason);
 }
 
 function commandsOver(channel: Channel): HubSocket {

@@ -39,6 +39,6 @@ export function homeAssistantDriver(network: Network): DriverDefinition {
         }),
       ),
     pair: (input) => pairHub(network, input),
-    open: (credentials, save) => openHub({ network, credentials, save, runs }),
+    open: (credentials, save) => openHub(network, credentials, save, runs),
   };
 }

@@ -94,13 +94,3 @@ export const TEXTS = {
     it: 'Home Assistant non raggiunge questo dispositivo. Controlla che sia alimentato.',
   },
 } satisfies Record<string, Localized>;
-
-export function refusedBecause(reason: string): Localized {
-  return {
-    en: `Home Assistant refused: “${reason}”. Check the device there.`,
-    fr: `Home Assistant a refusé : « ${reason} ». Vérifiez-y l’appareil.`,
-    es: `Home Assistant lo ha rechazado: «${reason}». Revisa allí el dispositivo.`,
-    de: `Home Assistant hat abgelehnt: „${reason}“. Prüfe das Gerät dort.`,
-    it: `Home Assistant ha rifiutato: «${reason}». Controlla lì il dispositivo.`,
-  };
-}
