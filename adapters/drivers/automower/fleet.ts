@@ -28,15 +28,21 @@ export function createFleet(): Fleet {
   let loading: { signal: AbortSignal; done: Promise<void> } | undefined;
 
   async function load(api: Api, signal: AbortSignal): Promise<void> {
+    mowers = await bounded((deadline) => api.listMowers(AbortSignal.any([signal, deadline])), READ_MS);
+    last = { at: Date.now() };
+    changed.emit();
+  }
+
+  async function loadOrRemember(api: Api, signal: AbortSignal): Promise<void> {
     try {
-      mowers = await bounded((deadline) => api.listMowers(AbortSignal.any([signal, deadline])), READ_MS);
-      last = { at: Date.now() };
+      await load(api, signal);
     } catch (error) {
       // A driver that was closed has learnt nothing about the server.
       if (!signal.aborted) last = { at: Date.now(), failure: toDriverFailure(error) };
       throw error;
+    } finally {
+      if (loading?.signal === signal) loading = undefined;
     }
-    changed.emit();
   }
 
   return {
@@ -48,7 +54,7 @@ export function createFleet(): Fleet {
       if (loading && !loading.signal.aborted) return loading.done;
       const isDue = Math.abs(Date.now() - last.at) >= (last.failure ? Math.min(maxAgeMs, RETRY_AFTER_MS) : maxAgeMs);
       if (isDue && mayRead()) {
-        loading = { signal, done: load(api, signal).finally(() => (loading = undefined)) };
+        loading = { signal, done: loadOrRemember(api, signal) };
         return loading.done;
       }
       if (last.failure) throw last.failure;

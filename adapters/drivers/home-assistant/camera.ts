@@ -29,5 +29,6 @@ export async function hubCamera(network: Network, hub: Supervisor<HubSession>, h
     });
 
   const { lead } = await hub.run((session) => session.group(handle));
-  return { ...httpCameraSource(network, { url: stillAddress }), ...(supports(lead, STREAMS) && { openStream }) };
+  const stills = httpCameraSource(network, { url: stillAddress, preload: network.preloadImage });
+  return supports(lead, STREAMS) ? { ...stills, openStream } : stills;
 }

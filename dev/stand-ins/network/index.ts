@@ -45,6 +45,7 @@ export function standInNetwork(): Network {
   const routeTo = (url: string): Omit<Network, 'browse'> => (isStandIn(url) ? memory : browser);
   return {
     browse: memory.browse,
+    preloadImage: (src) => Object.assign(new Image(), { src }).decode(),
     fetch: (url, init) => routeTo(url).fetch(url, init),
     openSocket: (url, listener, headers) => routeTo(url).openSocket(url, listener, headers),
   };
