@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/lib/emitter';
-import type { DeviceDriver, DriverLink, DriverListener } from '@/services/device-driver';
+import type { DeviceDriver, DriverLink, DriverListener, SendReceipt } from '@/services/device-driver';
 import { DriverFailure, toDriverFailure } from '@/services/driver-failure';
 
 import type { Network } from '../../network/network';
@@ -63,7 +63,7 @@ export function openAccount(network: Network, tokens: Tokens, fleet: Fleet): Dev
       return reportOf(fleet.mowers().get(handle));
     },
     send: ({ handle }, control, value) =>
-      bounded(async (deadline) => {
+      bounded(async (deadline): Promise<SendReceipt> => {
         const action = ACTIONS.get(value);
         if (control !== 'mow' || !action) throw new DriverFailure('refused');
         await api.act(handle, action, AbortSignal.any([life.signal, deadline]));

@@ -10,6 +10,7 @@ export type Group = { lead: Entity; sensors: Entity[] };
 /** Devices of no kind that the app has. Their switches are settings, such as a speaker's loudness. */
 const APPLIANCES = ['media_player', 'vacuum', 'lock', 'fan', 'humidifier'];
 const LOAD_ROLE = /^(|switch|power|on_off)$|outlet|socket|plug|relay|channel|output|pump/;
+const SETTING_NAME = /cloud_connection|child_lock|do_not_disturb/;
 /** More probes than this on one device are the insides of a machine. */
 const MOST_PROBES = 4;
 
@@ -19,7 +20,7 @@ const isMeter = (entity: Entity): boolean => ['powerW', 'energyKwh'].includes(re
 
 function isFeatureSwitch(entity: Entity): boolean {
   if (entity.domain !== 'switch' || classOf(entity) === 'outlet' || isWateringSwitch(entity)) return false;
-  return !LOAD_ROLE.test(entity.role);
+  return !LOAD_ROLE.test(entity.role) || SETTING_NAME.test(entity.id);
 }
 
 function activeLeads(shown: readonly Entity[]): Entity[] {
@@ -27,7 +28,9 @@ function activeLeads(shown: readonly Entity[]): Entity[] {
   // A switch beside a valve works the same water.
   const hasValve = active.some(({ domain }) => domain === 'valve');
   const proper = active.filter((entity) => !isFeatureSwitch(entity) && !(hasValve && entity.domain === 'switch'));
-  return proper.length > 0 || shown.some(({ domain }) => APPLIANCES.includes(domain)) ? proper : active;
+  if (proper.length > 0 || shown.some(({ domain }) => APPLIANCES.includes(domain))) return proper;
+  // On a device that has nothing else, such as a pool controller, these switches are the point.
+  return active.filter(({ device }) => device);
 }
 
 /** A device's readings make one sensor. Where it has several of a sort, such as an alarm panel's doors, each is its own. */

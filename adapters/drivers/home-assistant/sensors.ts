@@ -54,19 +54,20 @@ const WATT_HOURS: Record<string, number> = {
   ...{ cal: 4.184 / 3600, kcal: 4184 / 3600, Mcal: 4184e3 / 3600, Gcal: 4184e6 / 3600 },
 };
 
-/** What an appliance aims for has the class of a measurement, and is none. */
-const NOT_MEASURED = /set_?point|threshold|target|climate_react|dew_?point|forecast|difference/;
+/** What an appliance aims for or works out has the class of a measurement, and is none. */
+const NOT_MEASURED = /set_?point|threshold|target|climate_react|dew_?point|forecast|difference|avg_|power_average/;
 
 function sortOf(entity: Entity): string {
   const sort = `${entity.domain}.${classOf(entity)}`;
   // Rain is no leak, and must raise no alarm.
-  const isRain = sort === 'binary_sensor.moisture' && /(^|[._])rain/.test(entity.role || entity.id);
+  const isRain = sort === 'binary_sensor.moisture' && /(^|[._])rain(?!.*leak)/.test(entity.role || entity.id);
   return isRain ? 'binary_sensor.rain' : sort;
 }
 
 /** Undefined for a sensor that says nothing about the home, such as a signal strength. */
 export function readingOf(entity: Entity): Reading | undefined {
-  return NOT_MEASURED.test(entity.role || entity.id) ? undefined : MEANINGS[sortOf(entity)]?.[0];
+  if (entity.domain === 'sensor' && NOT_MEASURED.test(entity.role || entity.id)) return undefined;
+  return MEANINGS[sortOf(entity)]?.[0];
 }
 
 export function byImportance(one: Entity, other: Entity): number {

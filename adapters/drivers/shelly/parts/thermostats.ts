@@ -55,7 +55,10 @@ export const partnerThermostat: ReadPart = ({ id, config, status }, unit) => {
     name: '',
     kind: 'thermostat',
     capabilities: offered({ targetTemperature: true, mode: !!power, temperature: !!temperature, humidity: !!humidity }),
-    traits: { ranges: range.min < range.max ? { targetTemperature: range } : {}, options: { mode: ['off', mode] } },
+    traits: {
+      ranges: range.min < range.max ? { targetTemperature: range } : undefined,
+      options: { mode: ['off', mode] },
+    },
     values: {
       targetTemperature: asNumber(status.value),
       mode: power && (power.status.value ? mode : 'off'),
