@@ -3,12 +3,10 @@ import { type Billing, type Ownership, StoreUnreachable } from '@/services/billi
 
 import { createSwitches, expose } from '../../switches';
 
-export const NEXT_PURCHASES = ['succeeds', 'cancelled', 'pending', 'fails'] as const;
-
 type StoreAccount = {
   /** `elsewhere` was bought on another phone, and shows on this one only after Restore. */
   purchase: 'none' | 'pending' | 'owned' | 'elsewhere';
-  nextPurchase: (typeof NEXT_PURCHASES)[number];
+  nextPurchase: 'succeeds' | 'cancelled' | 'pending' | 'fails';
   reachable: boolean;
   price: string;
 };
