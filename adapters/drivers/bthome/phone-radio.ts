@@ -1,5 +1,5 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
-import BleManager, { BleScanMode, BleState } from 'react-native-ble-manager';
+import BleManager, { BleScanMode, type BleState } from 'react-native-ble-manager';
 
 import type { Radio, RadioState } from './radio';
 
@@ -37,7 +37,9 @@ function watchState(onState: (state: RadioState) => void): { remove(): void } {
     await (started ??= BleManager.start({ showAlert: false }));
     return SETTLED_STATES[await BleManager.checkState()];
   }
-  const changes = BleManager.onDidUpdateState(({ state }) => last !== 'denied' && tell(SETTLED_STATES[state]));
+  const changes = BleManager.onDidUpdateState(({ state }) => {
+    if (last !== 'denied') tell(SETTLED_STATES[state]);
+  });
   check().then(tell, () => tell('unavailable'));
   return {
     remove: () => {
