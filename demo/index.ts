@@ -33,6 +33,7 @@ export const demo: Demo = {
         'Dispositivi simulati',
       ),
       icon: mdiHomeAutomation,
+      simulated: true,
       fields: [],
       pair: async () => ({ key: 'demo', name: TITLE[language], settings: {}, secret: null }),
       open: () => ({ ...simulation, listDevices: async () => foundDevices(language, SPARES) }),

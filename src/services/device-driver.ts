@@ -105,6 +105,8 @@ export type DriverDefinition = {
   description: Localized;
   /** A Material Design icon's path. */
   icon: string;
+  /** It reaches nothing outside the app, so no permission is asked for it. */
+  simulated?: boolean;
   /** A setting with a field's name fills that field when the connection is repaired. */
   fields: readonly SignInField[];
   discover?(onFound: (announcement: Announcement) => void): Unsubscribe;

@@ -43,6 +43,7 @@ export type Connections = {
   /** Erases the secret and the links. The devices stay on the plan. */
   remove(connectionId: string): Promise<void>;
   link(links: readonly Omit<DeviceLink, 'linkedAt'>[]): void;
+  unlink(deviceIds: readonly string[]): void;
   /** The connection's one open driver. */
   driver(connectionId: string): Promise<DeviceDriver>;
   /** The driver and link of a device; rejects with `missing` when it is not set up here. */
@@ -125,9 +126,17 @@ export function createConnections({ storage, secrets, drivers, newId }: Connecti
     closed.emit(id);
   }
 
+  function unlink(deviceIds: readonly string[]): void {
+    const links = new Map(state.getState().links);
+    const removed = deviceIds.filter((deviceId) => links.delete(deviceId));
+    removed.forEach((deviceId) => storage.remove(`link/${deviceId}`));
+    if (removed.length > 0) state.setState({ links });
+  }
+
   return {
     state,
     driver,
+    unlink,
     onClosed: closed.subscribe,
     closeAll: () => [...opened.keys()].forEach(close),
     add: async (driverId, { key, name, ...credentials }, repairsId) => {
@@ -138,13 +147,9 @@ export function createConnections({ storage, secrets, drivers, newId }: Connecti
       return connection;
     },
     remove: async (id) => {
-      const links = new Map(state.getState().links);
-      for (const { connectionId, deviceId } of links.values()) {
-        if (connectionId !== id) continue;
-        storage.remove(`link/${deviceId}`);
-        links.delete(deviceId);
-      }
-      state.setState(({ connections }) => ({ links, connections: connections.filter((each) => each.id !== id) }));
+      const links = [...state.getState().links.values()].filter(({ connectionId }) => connectionId === id);
+      unlink(links.map(({ deviceId }) => deviceId));
+      state.setState(({ connections }) => ({ connections: connections.filter((each) => each.id !== id) }));
       close(id);
       await secrets.remove(secretKey(id));
       storage.remove(`connection/${id}`);

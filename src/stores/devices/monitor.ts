@@ -75,6 +75,11 @@ export function createMonitor({ records, connections, states, wakefulness }: Mon
       for (const { id } of previous.devices) if (!view.deviceById.has(id)) states.forget(id);
       for (const { id, inverted } of view.devices)
         if (previous.deviceById.get(id)?.inverted !== inverted) states.refresh(id);
+      // Replaced on another phone, so the link here leads to the old hardware.
+      const replaced = view.devices.filter(
+        ({ id, fingerprint }) => (previous.deviceById.get(id)?.fingerprint ?? fingerprint) !== fingerprint,
+      );
+      connections.unlink(replaced.map(({ id }) => id));
       reconcile();
     }),
     connections.state.subscribe(({ links }, previous) => {
