@@ -22,6 +22,7 @@ import { BackupsScreen } from '@/features/sync/backups-screen';
 import { PropertyChoiceSheet } from '@/features/sync/property-choice-sheet';
 import { SyncScreen } from '@/features/sync/sync-screen';
 import { WelcomeScreen } from '@/features/welcome/welcome-screen';
+import { WidgetArrivals } from '@/features/widgets/widget-arrivals';
 import { AreaScreen } from '@/features/zones/area-screen';
 import type { RootRoutes } from '@/lib/navigation';
 import { useColors, useScheme } from '@/lib/theme/use-theme';
@@ -90,6 +91,7 @@ export function RootNavigator({ extraScreens }: { extraScreens: ExtraScreens }):
               <Stack.Screen key={path} name={path as keyof RootRoutes} component={component} />
             ))}
           </Stack.Navigator>
+          <WidgetArrivals />
           <UpgradeSheet />
           <PropertyChoiceSheet />
           <ConfirmHost />

@@ -27,7 +27,8 @@ export type RootRoutes = {
   DeviceEdit: { deviceId: string };
   Area: { areaId: string };
   FullscreenCamera: { deviceId: string };
-  ScenarioEditor: { scenarioId?: string } | undefined;
+  /** `idea` names a template that fills in a new scenario. */
+  ScenarioEditor: { scenarioId?: string; idea?: string } | undefined;
   Sync: undefined;
   Backups: undefined;
   About: undefined;

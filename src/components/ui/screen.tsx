@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { type ComponentProps, createContext, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,11 +46,18 @@ export function Screen({ children, footer, ...header }: ScreenProps): ReactEleme
   );
 }
 
+type ScreenScrollProps = Pick<ComponentProps<typeof KeyboardAwareScrollView>, 'ref' | 'children' | 'className'>;
+
 /** A screen's scrolling column, of readable width, which keeps the focused field above the keyboard. */
-export function ScreenScroll({ children, className }: { children: ReactNode; className?: string }): ReactElement {
+export function ScreenScroll({ ref, children, className }: ScreenScrollProps): ReactElement {
   const clearance = useBottomClearance();
   return (
-    <KeyboardAwareScrollView bottomOffset={FOOTER_HEIGHT} keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={FOOTER_HEIGHT}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+    >
       <View
         className={twMerge('w-full max-w-[640px] gap-5 self-center px-4 pt-1', className)}
         style={{ paddingBottom: clearance }}

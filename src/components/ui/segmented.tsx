@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import type { ColorRole } from '@/lib/theme/palette';
+
 import { Text } from './text';
 import { TONES } from './tones';
 import { Touchable } from './touchable';
 
-export type Option<T> = { value: T; label: string; icon?: string; detail?: string };
+export type Option<T> = { value: T; label: string; icon?: string; tint?: ColorRole; detail?: string };
 
 type SegmentedProps<T> = {
   label: string;
