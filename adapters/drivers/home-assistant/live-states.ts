@@ -9,7 +9,7 @@ export type LiveStates = {
   current(entity: Entity): Entity;
 };
 
-type Listener = { onChange(entityId: string): void; onComeOrGone(): void };
+type Listener = { onChange(entityId: string): void; onComeOrGone(entityId: string): void };
 
 function applyChange(before: EntityState, change: Fields): EntityState {
   const added = asFields(change['+']);
@@ -23,7 +23,7 @@ export function createLiveStates(socket: HubSocket, { onChange, onComeOrGone }: 
   const states = new Map<string, EntityState>();
   const followed = new Map<string, Promise<void>>();
 
-  function apply(event: Fields): string[] {
+  function apply(event: Fields, isFirst: boolean): void {
     const [added, changed, removed] = [asFields(event.a), asFields(event.c), asList(event.r).map(String)];
     for (const [id, whole] of Object.entries(added)) {
       states.set(id, applyChange({ state: 'unknown', attributes: {} }, { '+': whole }));
@@ -33,18 +33,17 @@ export function createLiveStates(socket: HubSocket, { onChange, onComeOrGone }: 
       if (before) states.set(id, applyChange(before, asFields(change)));
     }
     removed.forEach((id) => states.delete(id));
-    return [...Object.keys(added), ...Object.keys(changed)];
+    if (!isFirst) [...Object.keys(added), ...removed].forEach(onComeOrGone);
+    Object.keys(changed).forEach(onChange);
   }
 
   function subscribe(entityIds: string[]): Promise<void> {
     return new Promise((resolve, reject) => {
       let isFirst = true;
       const onEvent = (event: Fields): void => {
-        const touched = apply(event);
-        if (isFirst) resolve();
-        else touched.forEach(onChange);
-        if (!isFirst && (event.a || event.r)) onComeOrGone();
+        apply(event, isFirst);
         isFirst = false;
+        resolve();
       };
       socket.subscribe({ type: 'subscribe_entities', entity_ids: entityIds }, onEvent).catch(reject);
       void socket.channel.closed.then(reject);

@@ -21,7 +21,6 @@ function timedRun(entity: Entity, minutes = 1): ServiceCall | undefined {
 /** A zone, or a whole programme, which runs for its own time. */
 export function isWateringSwitch(entity: Entity): boolean {
   const { platform, attributes, uniqueId } = entity;
-  if (platform === 'gardena_bluetooth') return true;
   if (platform === 'rainmachine' && attributes.activity_type === 'program') return true;
   return (platform === 'rachio' && uniqueId.includes('-schedule-')) || timedRun(entity) !== undefined;
 }
