@@ -4,7 +4,10 @@ import { isLocalHost } from './address';
 import type { Network, Service, ServiceType } from './network';
 import { aborted, atMost } from './waiting';
 
-const LISTEN_MS = 1_500;
+/** Brief where it holds up a connection that may well work, and patient once that has failed. */
+const LISTEN_MS = { brief: 1_500, patient: 4_000 };
+
+export type Listening = { signal: AbortSignal; patience: keyof typeof LISTEN_MS };
 
 export type LocalService = Service & {
   /** Its best address and its port, as a URL holds them. */
@@ -39,7 +42,7 @@ export async function listen(
   network: Network,
   type: ServiceType,
   isSought: (service: LocalService) => boolean,
-  signal: AbortSignal,
+  { signal, patience }: Listening,
 ): Promise<LocalService[]> {
   const heard: LocalService[] = [];
   let stop: Unsubscribe | undefined;
@@ -49,7 +52,7 @@ export async function listen(
       if (isSought(service)) resolve();
     });
   });
-  await atMost(LISTEN_MS, Promise.race([found, aborted(signal)]));
+  await atMost(LISTEN_MS[patience], Promise.race([found, aborted(signal)]));
   stop?.();
   return heard;
 }

@@ -177,6 +177,6 @@ test(
       [hole.start, hole.end, hours.length],
       [Date.parse('2026-10-13T10:00Z'), day(16).start + 3_600_000, 23],
     );
-    assert.equal(total(hours).toFixed(1), '11.5');
+    assert.equal(total(hours), 11.554);
   },
 );

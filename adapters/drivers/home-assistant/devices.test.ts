@@ -7,7 +7,7 @@ import { connectHub, measures } from '../../../test/drivers/memory-hub';
 
 withFakeTime();
 
-const [POWER, ENERGY, CELSIUS] = [measures('power', 'W'), measures('energy', 'kWh'), measures('temperature', '°C')];
+const [POWER, ENERGY] = [measures('power', 'W'), measures('energy', 'kWh')];
 
 async function valuesByName(...rows) {
   const { list } = await connectHub({ entities: hubDevice('Box', 'Hall', ...rows) });

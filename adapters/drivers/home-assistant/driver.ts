@@ -14,10 +14,14 @@ import type { TimedRuns } from './timed-runs';
 
 export function openHub(network: Network, initial: Credentials, save: SaveCredentials, runs: TimedRuns): DeviceDriver {
   const credentials = followingAddress(initial, save);
+  let wasFound = true;
   const hub = supervise(async (signal) => {
     const { settings, secret } = credentials.get();
     if (!secret) throw new DriverFailure('unauthorized');
-    const { socket, address } = await locateHub(network, settings, secret, signal);
+    const patience = wasFound ? 'brief' : 'patient';
+    wasFound = false;
+    const { socket, address } = await locateHub(network, settings, secret, { signal, patience });
+    wasFound = true;
     if (address !== settings.remoteAddress) await credentials.moveTo(address);
     return startSession(socket, address, runs);
   });

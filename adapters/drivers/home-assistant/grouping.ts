@@ -1,5 +1,5 @@
 import { classOf, type Entity, siblingsOf } from './entity';
-import { circuitsOf, metersOf } from './meters';
+import { circuitsOf, meterFinder } from './meters';
 import { profileOf } from './profiles';
 import { isWateringSwitch } from './profiles/irrigation';
 import { byImportance, describeSensor, readingOf } from './sensors';
@@ -15,8 +15,6 @@ const SETTING_NAME = /cloud_connection|child_lock|do_not_disturb/;
 const MOST_PROBES = 4;
 
 const isActive = (entity: Entity): boolean => entity.domain === 'camera' || profileOf(entity) !== undefined;
-
-const isMeter = (entity: Entity): boolean => ['powerW', 'energyKwh'].includes(readingOf(entity) ?? '');
 
 function isFeatureSwitch(entity: Entity): boolean {
   if (entity.domain !== 'switch' || classOf(entity) === 'outlet' || isWateringSwitch(entity)) return false;
@@ -63,19 +61,19 @@ function groupDevice(entities: readonly Entity[]): Group[] {
   );
   const active = activeLeads(shown);
   // Makers often file a plug's counter, and nearly always a battery, under diagnostics.
-  const meters = entities.filter(isMeter);
+  const metersOf = meterFinder(entities);
   const battery = entities.filter((entity) => readingOf(entity) === 'battery').slice(0, 1);
 
   const consumers = active.filter(({ domain }) => domain !== 'camera');
-  const metered = active.map((lead) => ({ lead, sensors: metersOf(lead, meters, consumers.length === 1) }));
+  const metered = active.map((lead) => ({ lead, sensors: metersOf(lead, consumers.length === 1) }));
   const hasOwners = metered.some(({ sensors }) => sensors.length > 0);
-  const circuits = hasOwners ? [] : circuitsOf(shown.filter(isMeter));
+  const circuits = hasOwners ? [] : circuitsOf(shown);
 
   const readsItself = active.some(({ domain }) => domain === 'climate' || domain === 'water_heater');
   const spokenFor = [undefined, 'battery', 'powerW', 'energyKwh', ...(readsItself ? ['temperature', 'humidity'] : [])];
   return [
     ...metered,
-    ...circuits.map((lead) => ({ lead, sensors: metersOf(lead, meters, circuits.length === 1) })),
+    ...circuits.map((lead) => ({ lead, sensors: metersOf(lead, circuits.length === 1) })),
     ...sensorGroups(shown.filter((entity) => !spokenFor.includes(readingOf(entity)))),
   ].map(({ lead, sensors }) => ({ lead, sensors: [...sensors, ...battery] }));
 }

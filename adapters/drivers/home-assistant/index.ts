@@ -2,7 +2,7 @@ import { mdiHomeAssistant } from '@mdi/js';
 
 import type { DriverDefinition } from '@/services/device-driver';
 
-import { browseLocal } from '../../network/announcements';
+import { browseLocal, type LocalService } from '../../network/announcements';
 import type { Network } from '../../network/network';
 import { openHub } from './driver';
 import { announcedAddress } from './locate';
@@ -12,6 +12,7 @@ import { createTimedRuns } from './timed-runs';
 
 export function homeAssistantDriver(network: Network): DriverDefinition {
   const runs = createTimedRuns();
+  const discovered = new Map<string, LocalService>();
   return {
     id: 'home-assistant',
     integration: 'lan',
@@ -30,15 +31,18 @@ export function homeAssistantDriver(network: Network): DriverDefinition {
         optional: true,
       },
     ],
-    discover: (onFound) =>
-      browseLocal(network, 'home-assistant', (service) =>
+    discover: (onFound) => {
+      discovered.clear();
+      return browseLocal(network, 'home-assistant', (service) => {
+        discovered.set(service.host, service);
         onFound({
           key: service.txt.uuid || service.host,
           name: service.txt.location_name || service.name,
           input: { address: announcedAddress(service) },
-        }),
-      ),
-    pair: (input) => pairHub(network, input),
+        });
+      });
+    },
+    pair: (input) => pairHub(network, input, [...discovered.values()]),
     open: (credentials, save) => openHub(network, credentials, save, runs),
   };
 }

@@ -1,6 +1,6 @@
 import { DriverFailure, toDriverFailure } from '@/services/driver-failure';
 
-import { isAnnouncedAt, listen, type LocalService } from '../../network/announcements';
+import { isAnnouncedAt, listen, type Listening, type LocalService } from '../../network/announcements';
 import type { Network } from '../../network/network';
 import { type HubSocket, signIn } from './hub-socket';
 import { TEXTS } from './texts';
@@ -22,13 +22,13 @@ export function mayBeAt(service: LocalService, address: string): boolean {
 }
 
 /** The addresses that may be given the token, best first. */
-async function candidates(network: Network, where: Whereabouts, signal: AbortSignal): Promise<(string | undefined)[]> {
+async function candidates(network: Network, where: Whereabouts, listening: Listening): Promise<(string | undefined)[]> {
   const { address, remoteAddress, uuid } = where;
   // Over https, the certificate already proves who answers.
   if (!uuid || !address?.startsWith('http:')) return [address, remoteAddress];
 
   const isOurs = (service: LocalService): boolean => service.txt.uuid === uuid;
-  const heard = await listen(network, 'home-assistant', (each) => isOurs(each) && mayBeAt(each, address), signal);
+  const heard = await listen(network, 'home-assistant', (each) => isOurs(each) && mayBeAt(each, address), listening);
   const atAddress = heard.filter((service) => mayBeAt(service, address));
   const ours = atAddress.find(isOurs) ?? heard.find(isOurs);
   if (!ours) return [remoteAddress, atAddress.length > 0 ? undefined : address];
@@ -42,14 +42,14 @@ export async function locateHub(
   network: Network,
   where: Whereabouts,
   token: string,
-  signal: AbortSignal,
+  listening: Listening,
 ): Promise<{ socket: HubSocket; address: string }> {
-  const addresses = (await candidates(network, where, signal)).flatMap((address) => address || []);
+  const addresses = (await candidates(network, where, listening)).flatMap((address) => address || []);
   let failure = new DriverFailure('unreachable', { advice: TEXTS.otherHub });
   for (const address of addresses) {
     try {
       const greetWithinMs = address === addresses.at(-1) ? undefined : TURN_MS;
-      return { address, socket: await signIn(network, { address, token, signal, greetWithinMs }) };
+      return { address, socket: await signIn(network, { address, token, signal: listening.signal, greetWithinMs }) };
     } catch (error) {
       if (failure.code !== 'unauthorized') failure = toDriverFailure(error);
     }

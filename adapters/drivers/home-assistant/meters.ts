@@ -22,13 +22,17 @@ function withReading(entities: readonly Entity[], reading: string): Entity[] {
   return entities.filter((entity) => readingOf(entity) === reading).sort(plainestFirst);
 }
 
-/** The power and energy sensors of this entity: the device's own, or where it has several channels, this channel's. */
-export function metersOf(owner: Entity, sensors: readonly Entity[], isAlone: boolean): Entity[] {
-  return ['powerW', 'energyKwh'].flatMap((reading) => {
-    if (reading === readingOf(owner)) return [];
-    const isMine = (each: Entity): boolean => channelOf(each) === channelOf(owner) || (isAlone && sideness(each) < 2);
-    return withReading(sensors, reading).find(isMine) ?? [];
+/** Finds an entity's power and energy sensors: those of its channel, or where it is alone on its device, the device's. */
+export function meterFinder(sensors: readonly Entity[]): (owner: Entity, isAlone: boolean) => Entity[] {
+  const sorts = ['powerW', 'energyKwh'].map((reading) => {
+    const ranked = withReading(sensors, reading);
+    const main = ranked.find((each) => sideness(each) < 2);
+    return { reading, main, byChannel: new Map(ranked.reverse().map((each) => [channelOf(each), each])) };
   });
+  return (owner, isAlone) =>
+    sorts
+      .filter(({ reading }) => reading !== readingOf(owner))
+      .flatMap(({ main, byChannel }) => byChannel.get(channelOf(owner)) ?? ((isAlone && main) || []));
 }
 
 /** One sensor for each circuit that a meter measures, without its phases, tariffs and averages. */

@@ -3,7 +3,7 @@ import type { Pairing, SignInInput } from '@/services/device-driver';
 import { DriverFailure, toDriverFailure } from '@/services/driver-failure';
 
 import { parseAddress } from '../../network/address';
-import { isAnnouncedAt, listen } from '../../network/announcements';
+import { isAnnouncedAt, listen, type LocalService } from '../../network/announcements';
 import type { Network } from '../../network/network';
 import { bounded, briefly } from '../../network/waiting';
 import { loadConfig } from './catalog';
@@ -27,7 +27,8 @@ function cleanRemoteAddress(typed: string): string {
   return origin;
 }
 
-export function pairHub(network: Network, input: SignInInput): Promise<Pairing> {
+/** `discovered` holds the hubs that the scan has just found, among which the owner may have picked this one. */
+export function pairHub(network: Network, input: SignInInput, discovered: LocalService[]): Promise<Pairing> {
   return briefly(async (signal) => {
     const address = parseAddress(input.address ?? '', { defaultPort: DEFAULT_PORT, field: 'address' }).origin;
     const remoteAddress = cleanRemoteAddress(input.remoteAddress ?? '');
@@ -46,15 +47,15 @@ export function pairHub(network: Network, input: SignInInput): Promise<Pairing> 
       }
     }
 
+    const isHere = (service: LocalService): boolean => isAnnouncedAt(service, address);
     const [name, heard] = await Promise.all([
       nameOfHubAt(address, 'address', TEXTS.noHub),
-      listen(network, 'home-assistant', (service) => isAnnouncedAt(service, address), signal),
+      discovered.some(isHere) ? discovered : listen(network, 'home-assistant', isHere, { signal, patience: 'brief' }),
     ]);
     if (remoteAddress) await nameOfHubAt(remoteAddress, 'remoteAddress', TEXTS.noRemoteHub);
 
     const announced =
-      heard.find((service) => isAnnouncedAt(service, address)) ??
-      heard.find((service) => mayBeAt(service, address) && service.txt.location_name === name);
+      heard.find(isHere) ?? heard.find((service) => mayBeAt(service, address) && service.txt.location_name === name);
     const uuid = announced?.txt.uuid ?? '';
     return { key: uuid || new URL(address).host, name, settings: { address, remoteAddress, uuid }, secret: token };
   });

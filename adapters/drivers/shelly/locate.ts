@@ -21,7 +21,7 @@ export async function locateShelly(
   } catch (failure) {
     atSaved.abort();
     const isOurs = (service: LocalService): boolean => service.name.toLowerCase() === id;
-    const host = (await listen(network, 'shelly', isOurs, signal)).find(isOurs)?.host;
+    const host = (await listen(network, 'shelly', isOurs, { signal, patience: 'patient' })).find(isOurs)?.host;
     const announced = `http://${host}`;
     if (!host || announced === address) throw failure;
     return { address: announced, rpc: await openRpc(network, { address: announced, id, password, signal }) };
