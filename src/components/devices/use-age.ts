@@ -1,19 +1,14 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/lib/format';
 
-const REFRESH_MS = 30_000;
+import { useNow } from './use-now';
 
 /** How long ago something was, such as "12 min". Null for less than a minute, or never. */
 export function useAge(since: number | null): string | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), REFRESH_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow();
   const minutes = (now - (since ?? now)) / 60_000;
   if (minutes < 1) return null;
   const [unit, amount] =
