@@ -3,11 +3,15 @@ import { z } from 'zod';
 /** The format of `data` that this release writes. Records of a higher one are read-only. */
 export const SCHEMA_VERSION = 1;
 
+/** ISO 8601 in UTC, in whole milliseconds. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+
 export const envelopeSchema = z.object({
   // Any text, so that the record types of a later release survive on this one.
   type: z.string().min(1).max(40),
-  id: z.string().min(1).max(200),
-  updatedAt: z.iso.datetime({ precision: 3 }),
+  // What both a database and a storage key can hold.
+  id: z.string().regex(/^[^\p{Cc}\p{Cs}\\]{1,200}$/u),
+  updatedAt: instantSchema,
   writeId: z.string().regex(/^[\w-]{1,64}$/),
   deleted: z.boolean(),
   schema: z.int().min(1),

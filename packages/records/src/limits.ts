@@ -7,6 +7,7 @@ export const LIMITS = {
   coordinateMetres: 5_000,
   recordBytes: 64 * 1024,
   backupBytes: 8 * 1024 * 1024,
+  backups: 10,
   liveRecords: 20_000,
   lowestLevel: -3,
   highestLevel: 20,

@@ -1,0 +1,52 @@
+import { type BackupEntry, type Envelope, LIMITS } from '@domaplan/records';
+
+import { Refusal } from './refusal.ts';
+
+/** A page ends at whichever comes first. */
+export const PAGE = { records: 500, bytes: 1024 * 1024 };
+
+/** Beyond this, the token that has gone unused for longest is void. */
+export const TOKENS_PER_ACCOUNT = 50;
+
+export type Identity = { provider: string; subject: string };
+
+/** `epoch` changes whenever the account may have lost records, which makes its phones send all of theirs again. */
+export type Account = { id: string; epoch: string };
+
+/** `envelope` is JSON text, which goes out as it was stored. */
+export type StoredChange = { envelope: string; changedAt: Date };
+
+/** `payload` is JSON text. */
+export type StoredBackup = BackupEntry & { payload: string };
+
+/** All that the server keeps. A write to an account that has just been deleted is refused as `unauthorized`. */
+export type Store = {
+  ping(): Promise<void>;
+  /** Creates the account at first sight. */
+  openAccount(identity: Identity): Promise<Account>;
+  /** With its records, backups and renewal tokens. */
+  deleteAccount(accountId: string): Promise<void>;
+
+  /** Adds a renewal token, or notes that it was used. */
+  saveToken(accountId: string, hash: string, usedAt: Date): Promise<void>;
+  findToken(hash: string): Promise<(Account & { usedAt: Date }) | undefined>;
+
+  /** Keeps the record unless the stored one is as late, and returns the winner as JSON text. */
+  putRecord(accountId: string, record: Envelope, now: Date): Promise<string>;
+  /** One page, in the order of `changedAt`, which is unique within an account. */
+  readChanges(accountId: string, since: Date): Promise<{ changes: StoredChange[]; more: boolean }>;
+
+  /** From the newest. */
+  listBackups(accountId: string): Promise<BackupEntry[]>;
+  readBackup(accountId: string, id: string): Promise<StoredBackup | undefined>;
+  /** Removes the oldest beyond the limit. An id that is already there changes nothing. */
+  saveBackup(accountId: string, backup: Omit<StoredBackup, 'createdAt'>, now: Date): Promise<BackupEntry>;
+  deleteBackup(accountId: string, id: string): Promise<void>;
+};
+
+/** The account's count of live records once `winner` has replaced `loser`. Only growth is refused. */
+export function liveRecordsAfter(count: number, winner: Envelope, loser: Envelope | undefined): number {
+  const after = count + Number(!winner.deleted) - Number(loser?.deleted === false);
+  if (after > count && after > LIMITS.liveRecords) throw new Refusal('accountFull');
+  return after;
+}
