@@ -1,30 +1,39 @@
-import { envelopeSchema } from '@domaplan/records';
+import { envelopeSchema, instantSchema } from '@domaplan/records';
 import { z } from 'zod';
 
 import { RefusedEdit } from '@/domain/records/change';
-import { keysUnder, type KeyValueStorage, readJson } from '@/lib/storage';
+import { keysUnder, type KeyValueStorage, readJson, writeCache } from '@/lib/storage';
 
 const RECORD_PREFIX = 'record/';
 const JOURNAL_KEY = 'journal';
 
+/** How far this store has read the server's changes. Without it, sync reads them all again. */
+export const CURSOR_KEY = 'sync/cursor';
+
 const storedRecordSchema = envelopeSchema.extend({
   /** Not yet acknowledged by the server. The flag is the sync queue. */
   dirty: z.boolean(),
-  /** The last stamp received from or sent to the server. */
-  base: z.string().nullable(),
+  /** The last stamp received from the server. */
+  base: instantSchema.nullable(),
+  /** The last stamp sent to it, which it may hold although its answer was lost. */
+  sent: instantSchema.optional(),
+  /** What the record said before sync brought `data` that this release cannot read. */
+  lastReadable: envelopeSchema.shape.data,
 });
 
 export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
-type RecordName = Pick<StoredRecord, 'type' | 'id'>;
+export type RecordName = Pick<StoredRecord, 'type' | 'id'>;
 
 /** Records at rest, one value each, tombstones included. */
 export type RecordLog = {
   get(name: RecordName): StoredRecord | undefined;
   all(): StoredRecord[];
+  /** By `recordKey`. */
+  dirty: ReadonlyMap<string, StoredRecord>;
   /** Saves all of the records or none, also when the app is killed midway. */
   write(records: readonly StoredRecord[]): void;
-  /** How many values could not be read at opening. They stay in the storage untouched. */
+  /** How many values could not be read at opening. */
   damagedCount: number;
 };
 
@@ -32,17 +41,30 @@ export function recordKey({ type, id }: RecordName): string {
   return `${RECORD_PREFIX}${type}/${id}`;
 }
 
+/** Keeps a damaged value out of the way, and has sync fetch the server's copy of it. */
+function setAside(storage: KeyValueStorage, key: string): void {
+  storage.remove(CURSOR_KEY);
+  writeCache(storage, `damaged/${key}`, storage.getString(key));
+  if (storage.getString(`damaged/${key}`) !== undefined) storage.remove(key);
+}
+
 export function openRecordLog(storage: KeyValueStorage): RecordLog {
   const records = new Map<string, StoredRecord>();
-  const keys = keysUnder(storage, RECORD_PREFIX);
-  for (const key of keys) {
-    const record = readJson(storage, key, storedRecordSchema);
-    if (record) records.set(key, record);
-  }
-  const damagedCount = keys.length - records.size;
+  const dirty = new Map<string, StoredRecord>();
 
+  function remember(record: StoredRecord): void {
+    const key = recordKey(record);
+    records.set(key, record);
+    if (record.dirty) dirty.set(key, record);
+    else dirty.delete(key);
+  }
+
+  const keys = keysUnder(storage, RECORD_PREFIX);
   let unfinished = readJson(storage, JOURNAL_KEY, z.array(storedRecordSchema)) ?? [];
-  for (const record of unfinished) records.set(recordKey(record), record);
+  keys.flatMap((key) => readJson(storage, key, storedRecordSchema) ?? []).forEach(remember);
+  unfinished.forEach(remember);
+  const damaged = keys.filter((key) => !records.has(key));
+  for (const key of damaged) setAside(storage, key);
 
   function save(record: StoredRecord): void {
     storage.set(recordKey(record), JSON.stringify(record));
@@ -79,6 +101,7 @@ export function openRecordLog(storage: KeyValueStorage): RecordLog {
   return {
     get: (name) => records.get(recordKey(name)),
     all: () => [...records.values()],
+    dirty,
     write: (batch) => {
       try {
         finishInterruptedWrite();
@@ -87,8 +110,8 @@ export function openRecordLog(storage: KeyValueStorage): RecordLog {
       } catch (cause) {
         throw new RefusedEdit('storageFull', { cause });
       }
-      for (const record of batch) records.set(recordKey(record), record);
+      batch.forEach(remember);
     },
-    damagedCount,
+    damagedCount: damaged.length,
   };
 }
