@@ -1,0 +1,2 @@
+export { JoinSyncButton } from './join-sync-button';
+export { SyncRows } from './sync-rows';
