@@ -14,6 +14,8 @@ async function main(): Promise<void> {
   closeWithGrace({ delay: 20_000, logger: app.log }, async ({ signal, err }) => {
     if (err) app.log.fatal({ stack: err.stack }, 'stopping');
     else app.log.info({ signal }, 'stopping');
+    // A connection that was busy at the signal would otherwise be kept alive, and the server with it.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await app.close();
     await database.destroy();
   });

@@ -11,9 +11,6 @@ const EPOCH_KEY = 'sync/epoch';
 const SET_ASIDE_KEY = 'sync/set-aside';
 const SET_ASIDE_KEPT = 20;
 
-/** A slower reply, such as one that waited for the app to wake, says too little about the server's time now. */
-const FRESH_REPLY_MS = 30_000;
-
 export type PullOptions = { api: SyncApi; replica: Replica; storage: KeyValueStorage; now: () => number };
 
 function setAside(storage: KeyValueStorage, unreadable: unknown): void {
@@ -28,8 +25,11 @@ export async function pull({ api, replica, storage, now }: PullOptions): Promise
   for (let more = true; more;) {
     const askedAt = now();
     const page = await api.readChanges(since);
-    const took = now() - askedAt;
-    if (took >= 0 && took <= FRESH_REPLY_MS) replica.setServerTime(Date.parse(page.serverTime) + Math.floor(took / 2));
+    // The reply only bounds the server's time now. The phone's idea of it moves no further than into those bounds,
+    // so a slow reply never spoils a good clock.
+    const earliest = Date.parse(page.serverTime);
+    const latest = earliest + now() - askedAt;
+    replica.setServerTime(Math.max(earliest, Math.min(replica.serverNow(), latest)));
 
     if (page.epoch !== epoch) {
       // The epoch is saved last, so that a crash in between leads here again.
