@@ -8,7 +8,7 @@ import { describeContract } from './contract/index.ts';
 import { deploy } from './deployment.ts';
 import { sampleRecord } from './sample-record.ts';
 
-const { DATABASE_URL } = process.env;
+const DATABASE_URL = process.env.DATABASE_URL;
 const skip = !DATABASE_URL && 'PostgreSQL was left out: set DATABASE_URL to test on it';
 
 function client(token) {

@@ -26,6 +26,17 @@ it('brings a first upload of 2,000 devices whole to a second phone', async (t) =
   assert.deepEqual(b.view(), a.view());
 });
 
+it('sends an edit soon, unasked', { timeout: 60_000 }, async (t) => {
+  const { a, b } = await syncedHousehold(t);
+  const statuses = new Set();
+  await new Promise((resolve) => {
+    a.sync.state.subscribe(() => statuses.add(a.status()).has('upToDate') && resolve());
+    a.apply([rename('device', 'Edited')]);
+  });
+  await b.syncNow();
+  assert.deepEqual([[...statuses], namesOf(b.view().devices)], [['waiting', 'syncing', 'upToDate'], ['Edited']]);
+});
+
 it('keeps links and secrets on the phone', async (t) => {
   const { a, b } = await household(t);
   a.apply(smallHome());

@@ -98,6 +98,12 @@ export function openRecordLog(storage: KeyValueStorage): RecordLog {
     storage.remove(JOURNAL_KEY);
   }
 
+  try {
+    finishInterruptedWrite();
+  } catch {
+    // The storage is full. The journal still holds the batch, and the next write tries again.
+  }
+
   return {
     get: (name) => records.get(recordKey(name)),
     all: () => [...records.values()],
