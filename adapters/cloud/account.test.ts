@@ -6,7 +6,7 @@ import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
 import { platform } from '../platform';
 import { releaseSettings } from '../release-settings';
 import { createCloud } from '.';
-import { platformAccount as appleAccount } from './account';
+import { platformAccount as appleAccount } from './account.ts';
 import { platformAccount as googleAccount } from './account.android';
 
 jest.mock('expo-crypto', () => {
