@@ -1,6 +1,4 @@
-import { type BackupEntry, type Envelope, LIMITS } from '@domaplan/records';
-
-import { Refusal } from './refusal.ts';
+import type { BackupEntry, Envelope } from '@domaplan/records';
 
 /** A page ends at whichever comes first. */
 export const PAGE = { records: 500, bytes: 1024 * 1024 };
@@ -43,10 +41,3 @@ export type Store = {
   saveBackup(accountId: string, backup: Omit<StoredBackup, 'createdAt'>, now: Date): Promise<BackupEntry>;
   deleteBackup(accountId: string, id: string): Promise<void>;
 };
-
-/** The account's count of live records once `winner` has replaced `loser`. Only growth is refused. */
-export function liveRecordsAfter(count: number, winner: Envelope, loser: Envelope | undefined): number {
-  const after = count + Number(!winner.deleted) - Number(loser?.deleted === false);
-  if (after > count && after > LIMITS.liveRecords) throw new Refusal('accountFull');
-  return after;
-}

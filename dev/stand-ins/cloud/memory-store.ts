@@ -5,7 +5,6 @@ import { type BackupEntry, type Envelope, LIMITS, supersedes } from '@domaplan/r
 import { Refusal } from '../../../server/src/refusal';
 import {
   type Account,
-  liveRecordsAfter,
   PAGE,
   type Store,
   type StoredBackup,
@@ -75,7 +74,9 @@ export function createMemoryStore(logins: Logins = new Map()): Store {
       const key = `${record.type}/${record.id}`;
       const stored = holdings.records.get(key);
       if (stored && !supersedes(record, stored.record)) return stored.envelope;
-      holdings.liveRecords = liveRecordsAfter(holdings.liveRecords, record, stored?.record);
+      const growth = Number(!record.deleted) - Number(stored?.record.deleted === false);
+      if (growth > 0 && holdings.liveRecords >= LIMITS.liveRecords) throw new Refusal('accountFull');
+      holdings.liveRecords += growth;
       const envelope = JSON.stringify(record);
       holdings.records.delete(key);
       holdings.records.set(key, { record, envelope, changedAt: advance(holdings, now) });

@@ -14,7 +14,8 @@ type Tables = {
     live_records: Generated<number>;
   };
   renewal_token: { hash: string; account_id: string; used_at: Date };
-  record: { account_id: string; type: string; id: string; changed_at: Date; envelope: string };
+  /** The columns that are read; `put_record` does the writing. */
+  record: { account_id: string; changed_at: Date; envelope: string };
   backup: { account_id: string; id: string; created_at: Date; size_bytes: number; summary: string; payload: string };
 };
 

@@ -25,6 +25,9 @@ const MIGRATIONS: Record<string, Migration> = {
           account_id bigint not null references account on delete cascade,
           type text collate "C" not null,
           id text collate "C" not null,
+          updated_at text collate "C" not null,
+          write_id text collate "C" not null,
+          deleted boolean not null,
           changed_at timestamptz(3) not null,
           envelope text not null,
           primary key (account_id, type, id)
@@ -39,6 +42,45 @@ const MIGRATIONS: Record<string, Migration> = {
           payload text not null,
           primary key (account_id, id)
         );
+      `.execute(database);
+    },
+  },
+
+  // A whole write in one call, so that the account is not kept locked over round trips.
+  '0002-put-record': {
+    up: async (database) => {
+      await sql`
+        create function put_record(
+          _account_id bigint, _now timestamptz, _live_limit integer,
+          _type text, _id text, _updated_at text, _write_id text, _deleted boolean, _envelope text,
+          out winner text, out refusal text
+        ) language plpgsql as $$
+        declare
+          locked account%rowtype;
+          stored record;
+          growth integer;
+        begin
+          update account set head = greatest(head + interval '1 millisecond', _now) where id = _account_id
+            returning * into locked;
+          if not found then refusal := 'unauthorized'; return; end if;
+
+          select * into stored from record where account_id = _account_id and type = _type and id = _id;
+          if (stored.updated_at, stored.write_id) >= (_updated_at collate "C", _write_id collate "C") then
+            winner := stored.envelope;
+            return;
+          end if;
+
+          growth := (not _deleted)::int - (stored.deleted is false)::int;
+          if growth > 0 and locked.live_records >= _live_limit then refusal := 'accountFull'; return; end if;
+          update account set live_records = live_records + growth where id = _account_id and growth <> 0;
+
+          insert into record (account_id, type, id, updated_at, write_id, deleted, changed_at, envelope)
+            values (_account_id, _type, _id, _updated_at, _write_id, _deleted, locked.head, _envelope)
+            on conflict (account_id, type, id) do update
+            set (updated_at, write_id, deleted, changed_at, envelope)
+              = (_updated_at, _write_id, _deleted, locked.head, _envelope);
+          winner := _envelope;
+        end $$
       `.execute(database);
     },
   },

@@ -1,32 +1,25 @@
-import { type Envelope, supersedes } from '@domaplan/records';
+import { LIMITS } from '@domaplan/records';
 import { sql } from 'kysely';
 
-import { liveRecordsAfter, PAGE, type Store } from '../store.ts';
-import { type Database, withAccountLock } from './database.ts';
+import { Refusal } from '../refusal.ts';
+import { PAGE, type Store } from '../store.ts';
+import type { Database } from './database.ts';
+
+type PutOutcome = { winner: string | null; refusal: 'unauthorized' | 'accountFull' | null };
 
 export function recordQueries(database: Database): Pick<Store, 'putRecord' | 'readChanges'> {
   return {
-    putRecord: (accountId, record, now) =>
-      withAccountLock(database, { accountId, now }, async (transaction, { head, liveRecords }) => {
-        const key = { account_id: accountId, type: record.type, id: record.id };
-        const row = await transaction
-          .selectFrom('record')
-          .select('envelope')
-          .where((each) => each.and(key))
-          .executeTakeFirst();
-        const stored = row && (JSON.parse(row.envelope) as Envelope);
-        if (stored && !supersedes(record, stored)) return row.envelope;
-
-        const change = { changed_at: head, envelope: JSON.stringify(record) };
-        const count = { live_records: liveRecordsAfter(liveRecords, record, stored) };
-        await transaction
-          .with('counted', (query) => query.updateTable('account').set(count).where('id', '=', accountId))
-          .insertInto('record')
-          .values({ ...key, ...change })
-          .onConflict((conflict) => conflict.columns(['account_id', 'type', 'id']).doUpdateSet(change))
-          .execute();
-        return change.envelope;
-      }),
+    putRecord: async (accountId, record, now) => {
+      const { type, id, updatedAt, writeId, deleted } = record;
+      const { rows } = await sql<PutOutcome>`
+        select * from put_record(
+          ${accountId}, ${now}, ${LIMITS.liveRecords},
+          ${type}, ${id}, ${updatedAt}, ${writeId}, ${deleted}, ${JSON.stringify(record)}
+        )`.execute(database);
+      const [outcome] = rows;
+      if (!outcome?.winner) throw new Refusal(outcome?.refusal ?? 'internal');
+      return outcome.winner;
+    },
 
     readChanges: async (accountId, since) => {
       const candidates = database

@@ -3,7 +3,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { boundedJson, withJsonMember } from '../json-text.ts';
+import { jsonMembers } from '../json-members.ts';
+import { withJsonMember } from '../json-text.ts';
 import { Refusal } from '../refusal.ts';
 import { createTurnstile } from './turnstile.ts';
 
@@ -15,12 +16,21 @@ const LARGE_TRANSFERS_AT_ONCE = 3;
 
 const idSchema = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
 const uploadSchema = idSchema.extend({
-  payload: z.record(z.string(), z.unknown()),
+  payload: z.string('must be an object').startsWith('{', 'must be an object'),
   summary: backupSummarySchema.nullable().default(null),
 });
 
+/** Leaves the payload as the JSON text that it came in. */
+async function readUpload(_request: unknown, body: string): Promise<object> {
+  const { id = 'null', summary = 'null', payload } = jsonMembers(body || '{}', ['id', 'summary', 'payload']);
+  if (id.length + summary.length > WRAPPER_BYTES) throw new Refusal('tooLarge');
+  return { id: JSON.parse(id), summary: JSON.parse(summary), payload };
+}
+
 export const backupRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, { store, now }) => {
   const takeTurn = createTurnstile(LARGE_TRANSFERS_AT_ONCE);
+
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, readUpload);
 
   app.get('/backups', ({ account }) => store.listBackups(account.id));
 
@@ -34,9 +44,9 @@ export const backupRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, { 
       },
     },
     async ({ account, body }, reply) => {
-      const payload = boundedJson(body.payload, LIMITS.backupBytes);
-      const backup = { ...body, payload, sizeBytes: Buffer.byteLength(payload) };
-      const entry = await store.saveBackup(account.id, backup, now());
+      const sizeBytes = Buffer.byteLength(body.payload);
+      if (sizeBytes > LIMITS.backupBytes) throw new Refusal('tooLarge');
+      const entry = await store.saveBackup(account.id, { ...body, sizeBytes }, now());
       return reply.code(201).send(entry);
     },
   );
