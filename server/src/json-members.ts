@@ -1,18 +1,22 @@
+import { isUtf8 } from 'node:buffer';
+
 import { Refusal } from './refusal.ts';
 
 const MAX_DEPTH = 100;
 
 const SPACE = /[ \t\n\r]*/y;
-const PLAIN_TEXT = /[ !#-[\]-\uffff]*/y;
+const PLAIN_TEXT = /[ !#-[\]-\xff]*/y;
 const ESCAPE = /\\(?:["\\/bfnrt]|u[\da-fA-F]{4})/y;
 const SCALAR = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?|true|false|null/y;
 
 /**
- * Checks that a text is one JSON object, and returns the named members as JSON text.
+ * Checks that a body is one JSON object, and returns the named members as the bytes that they came in.
  * `JSON.parse` would build every value, which for a backup takes up to twenty times its size in memory.
  */
-export function jsonMembers(text: string, names: readonly string[]): Partial<Record<string, string>> {
-  const members: Record<string, string> = {};
+export function jsonMembers(body: Buffer, names: readonly string[]): Partial<Record<string, Buffer>> {
+  // One character for each byte, so that a place in the text is a place in the body.
+  const text = body.toString('latin1');
+  const members: Record<string, Buffer> = {};
   let at = 0;
 
   function refuse(): never {
@@ -49,11 +53,12 @@ export function jsonMembers(text: string, names: readonly string[]): Partial<Rec
   function passMember(depth: number): void {
     const nameStart = at;
     if (!takesString() || !takes(':')) refuse();
+    if (depth > 0) return passValue(depth);
+    const name = JSON.parse(text.slice(nameStart, at - 1)) as string;
+    pass(SPACE);
     const valueStart = at;
     passValue(depth);
-    if (depth > 0) return;
-    const name = JSON.parse(text.slice(nameStart, valueStart - 1)) as string;
-    if (names.includes(name)) members[name] = text.slice(valueStart, at).trimStart();
+    if (names.includes(name)) members[name] = body.subarray(valueStart, at);
   }
 
   function passValue(depth: number): void {
@@ -62,7 +67,7 @@ export function jsonMembers(text: string, names: readonly string[]): Partial<Rec
     else if (!takesString()) pass(SCALAR);
   }
 
-  if (!takes('{')) refuse();
+  if (!isUtf8(body) || !takes('{')) refuse();
   passItems('}', passMember, 0);
   pass(SPACE);
   if (at < text.length) refuse();

@@ -14,8 +14,7 @@ export type Account = { id: string; epoch: string };
 /** `envelope` is JSON text, which goes out as it was stored. */
 export type StoredChange = { envelope: string; changedAt: Date };
 
-/** `payload` is JSON text. */
-export type StoredBackup = BackupEntry & { payload: string };
+type BackupUpload = Pick<BackupEntry, 'id' | 'summary'> & { payload: Buffer };
 
 /** All that the server keeps. A write to an account that has just been deleted is refused as `unauthorized`. */
 export type Store = {
@@ -36,8 +35,8 @@ export type Store = {
 
   /** From the newest. */
   listBackups(accountId: string): Promise<BackupEntry[]>;
-  readBackup(accountId: string, id: string): Promise<StoredBackup | undefined>;
+  readPayload(accountId: string, id: string, part: { start: number; length: number }): Promise<Buffer | undefined>;
   /** Removes the oldest beyond the limit. An id that is already there changes nothing. */
-  saveBackup(accountId: string, backup: Omit<StoredBackup, 'createdAt'>, now: Date): Promise<BackupEntry>;
+  saveBackup(accountId: string, backup: BackupUpload, now: Date): Promise<BackupEntry>;
   deleteBackup(accountId: string, id: string): Promise<void>;
 };

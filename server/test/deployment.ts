@@ -64,7 +64,7 @@ export async function deploy(postgresUrl: string): Promise<Deployment> {
     identityToken,
     startServer: (settings) => {
       const env = { ...process.env, ...usualSettings, ...settings };
-      const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], { env });
+      const child = spawn(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], { env });
       running.add(child.once('exit', () => running.delete(child)));
       return whenListening(child);
     },

@@ -5,6 +5,8 @@ import fc from 'fast-check';
 
 import { jsonMembers } from '../src/json-members.ts';
 
+const payloadOf = (body) => jsonMembers(Buffer.from(body), ['payload']).payload?.toString();
+
 function outcomeOf(read) {
   try {
     return { value: read() };
@@ -19,8 +21,8 @@ it('agrees with JSON.parse on whole and on garbled texts', () => {
   const property = fc.property(value, value, fc.nat(2), garbling, (other, payload, indent, [place, cut, added]) => {
     const whole = JSON.stringify({ other: { payload: other }, payload }, null, indent);
     const at = place % (whole.length + 1);
-    const text = whole.slice(0, at) + added + whole.slice(at + cut);
-    const found = outcomeOf(() => jsonMembers(text, ['payload']).payload);
+    const text = (whole.slice(0, at) + added + whole.slice(at + cut)).toWellFormed();
+    const found = outcomeOf(() => payloadOf(text));
     assert.deepEqual(
       found === 'refused' ? found : { value: found.value && JSON.parse(found.value) },
       outcomeOf(() => JSON.parse(text).payload),
@@ -31,6 +33,6 @@ it('agrees with JSON.parse on whole and on garbled texts', () => {
 
 it('reads megabytes of escapes, and refuses endless nesting', () => {
   const escapes = JSON.stringify('\n'.repeat(4_000_000));
-  assert.equal(jsonMembers(`{"payload":${escapes}}`, ['payload']).payload, escapes);
-  assert.throws(() => jsonMembers(`{"payload":${'['.repeat(1_000_000)}`, ['payload']), { statusCode: 400 });
+  assert.equal(payloadOf(`{"payload":${escapes}}`), escapes);
+  assert.throws(() => payloadOf(`{"payload":${'['.repeat(1_000_000)}`), { statusCode: 400 });
 });

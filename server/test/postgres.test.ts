@@ -59,7 +59,8 @@ describe('PostgreSQL', { skip }, () => {
     const fresh = await deploy(DATABASE_URL);
     t.after(fresh.close);
     for (const each of await inParallel(4, () => openDatabase(fresh.databaseUrl))) await each.destroy();
-    assert.equal((await fresh.pool.query('select name from kysely_migration')).rowCount, 1);
+    const migrationsOf = async ({ pool }) => (await pool.query('select name from kysely_migration order by 1')).rows;
+    assert.deepEqual(await migrationsOf(fresh), await migrationsOf(deployment));
   });
 
   it('lets a paging reader miss no record of writers on two servers', async () => {

@@ -38,7 +38,7 @@ it('names a wrong setting without repeating its value', () => {
 });
 
 it('refuses to start, and names each setting that is missing', () => {
-  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const { status, stderr } = spawnSync(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], {
     env: { PORT: '' },
     encoding: 'utf8',
   });

@@ -41,8 +41,8 @@ it('restores on every phone, keeps the links, and can be undone offline', async 
 it('refuses a damaged backup, and changes nothing', async (t) => {
   const { a, routes, accountId } = await syncedHousehold(t);
   const { id } = await a.backups().create();
-  const stored = await routes.store.readBackup(accountId, id);
-  stored.payload = stored.payload.replace('Kitchen', 'Kitchem');
+  const stored = await routes.payloadOf(accountId, id);
+  stored.write('Kitchem', stored.indexOf('Kitchen'));
   const before = a.view();
   await assert.rejects(a.backups().restore(id), { code: 'damagedBackup' });
   assert.equal(a.view(), before);

@@ -3,17 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { type BackupEntry, type Envelope, LIMITS, supersedes } from '@domaplan/records';
 
 import { Refusal } from '../../../server/src/refusal';
-import {
-  type Account,
-  PAGE,
-  type Store,
-  type StoredBackup,
-  type StoredChange,
-  TOKENS_PER_ACCOUNT,
-} from '../../../server/src/store';
+import { type Account, PAGE, type Store, type StoredChange, TOKENS_PER_ACCOUNT } from '../../../server/src/store';
 
 /** Renewal tokens by hash, from the least recently used. */
 export type Logins = Map<string, { accountId: string; usedAt: number }>;
+
+type StoredBackup = BackupEntry & { payload: Buffer };
 
 type Holdings = {
   epoch: string;
@@ -92,12 +87,15 @@ export function createMemoryStore(logins: Logins = new Map()): Store {
     },
 
     listBackups: async (accountId) => holdingsOf(accountId).backups.map(toEntry),
-    readBackup: async (accountId, id) => holdingsOf(accountId).backups.find((backup) => backup.id === id),
+    readPayload: async (accountId, id, { start, length }) => {
+      const backup = holdingsOf(accountId).backups.find((each) => each.id === id);
+      return backup?.payload.subarray(start, start + length);
+    },
     saveBackup: async (accountId, upload, now) => {
       const holdings = holdingsOf(accountId);
       const known = holdings.backups.find(({ id }) => id === upload.id);
       if (known) return toEntry(known);
-      const backup = { ...upload, createdAt: advance(holdings, now).toISOString() };
+      const backup = { ...upload, sizeBytes: upload.payload.length, createdAt: advance(holdings, now).toISOString() };
       holdings.backups = [backup, ...holdings.backups].slice(0, LIMITS.backups);
       return toEntry(backup);
     },

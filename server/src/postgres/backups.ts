@@ -1,9 +1,10 @@
 import { type BackupEntry, LIMITS } from '@domaplan/records';
+import { sql } from 'kysely';
 
 import type { Store } from '../store.ts';
 import { type Database, withAccountLock } from './database.ts';
 
-type BackupQueries = Pick<Store, 'listBackups' | 'readBackup' | 'saveBackup' | 'deleteBackup'>;
+type BackupQueries = Pick<Store, 'listBackups' | 'readPayload' | 'saveBackup' | 'deleteBackup'>;
 
 const ENTRY_COLUMNS = ['id', 'created_at', 'size_bytes', 'summary'] as const;
 
@@ -35,23 +36,23 @@ export function backupQueries(database: Database): BackupQueries {
     listBackups: (accountId) => listBackups(database, accountId),
     deleteBackup: (accountId, id) => deleteBackup(database, accountId, id),
 
-    readBackup: async (accountId, id) => {
+    readPayload: async (accountId, id, { start, length }) => {
       const row = await database
         .selectFrom('backup')
-        .select([...ENTRY_COLUMNS, 'payload'])
+        .select(sql<Buffer>`substr(payload, ${start + 1}, ${length})`.as('part'))
         .where('account_id', '=', accountId)
         .where('id', '=', id)
         .executeTakeFirst();
-      return row && { ...toEntry(row), payload: row.payload };
+      return row?.part;
     },
 
-    saveBackup: (accountId, { id, sizeBytes, summary, payload }, now) =>
+    saveBackup: (accountId, { id, summary, payload }, now) =>
       withAccountLock(database, { accountId, now }, async (transaction, { head }) => {
         const kept = await listBackups(transaction, accountId);
         const known = kept.find((entry) => entry.id === id);
         if (known) return known;
         for (const oldest of kept.slice(LIMITS.backups - 1)) await deleteBackup(transaction, accountId, oldest.id);
-        const row = { id, created_at: head, size_bytes: sizeBytes, summary: JSON.stringify(summary) };
+        const row = { id, created_at: head, size_bytes: payload.length, summary: JSON.stringify(summary) };
         await transaction
           .insertInto('backup')
           .values({ ...row, account_id: accountId, payload })

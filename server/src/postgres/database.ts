@@ -16,7 +16,7 @@ type Tables = {
   renewal_token: { hash: string; account_id: string; used_at: Date };
   /** The columns that are read; `put_record` does the writing. */
   record: { account_id: string; changed_at: Date; envelope: string };
-  backup: { account_id: string; id: string; created_at: Date; size_bytes: number; summary: string; payload: string };
+  backup: { account_id: string; id: string; created_at: Date; size_bytes: number; summary: string; payload: Buffer };
 };
 
 export type Database = Kysely<Tables>;

@@ -2,7 +2,7 @@ import { type Kysely, type Migration, Migrator, sql } from 'kysely';
 
 /** They run in the order of their names. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
-  // Clients' JSON is kept as text, since jsonb refuses NUL and half an emoji.
+  // Clients' JSON is kept as it came, since jsonb refuses NUL and half an emoji.
   '0001-accounts-records-backups': {
     up: async (database) => {
       await sql`
@@ -39,9 +39,11 @@ const MIGRATIONS: Record<string, Migration> = {
           created_at timestamptz(3) not null,
           size_bytes integer not null,
           summary text not null,
-          payload text not null,
+          payload bytea not null,
           primary key (account_id, id)
         );
+        -- Uncompressed, so that a part can be read without all that comes before it.
+        alter table backup alter payload set storage external;
       `.execute(database);
     },
   },

@@ -40,7 +40,7 @@ function edit({ records }, { dice, newId }) {
 async function restore({ backups, records, storage }, { dice, counts, account }) {
   const entry = dice.pick(await routes.store.listBackups(account.id));
   if (!entry) return;
-  const { payload } = await routes.store.readBackup(account.id, entry.id);
+  const payload = await routes.payloadOf(account.id, entry.id);
   await backups.restore(entry.id);
   assert.deepEqual(new Set(records.live()), new Set(JSON.parse(payload).records));
   if (!storage.isKilled()) counts.restores++;

@@ -9,6 +9,7 @@ export function createRoutes({ issuers = [], now = () => new Date() } = {}) {
   return {
     store,
     logins,
+    payloadOf: (accountId, id) => store.readPayload(accountId, id, { start: 0, length: Infinity }),
     loseAllData: () => Object.assign(store, createMemoryStore(logins)),
     fetch: async (url, { method, headers, body }) => {
       const reply = await app.inject({ url, method, headers, payload: body });
