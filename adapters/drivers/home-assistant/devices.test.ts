@@ -50,6 +50,19 @@ describe('what counts as one device', () => {
     expect(await valuesByName(...rows)).toEqual({ Box: { powerW: -1200, energyKwh: 500 } });
   });
 
+  test('the clamps of a meter that also has a relay', async () => {
+    const rows = [
+      ['switch.box', 'off'],
+      ['sensor.box_power_house', '900', POWER],
+      ['sensor.box_power_barn', '70', POWER],
+    ];
+    expect(await valuesByName(...rows)).toEqual({
+      Box: { on: false },
+      'Box house': { powerW: 900 },
+      'Box barn': { powerW: 70 },
+    });
+  });
+
   test('each door of an alarm panel', async () => {
     const rows = ['front', 'back'].map((door) => [
       `binary_sensor.box_${door}`,

@@ -1,3 +1,5 @@
+import { groupBy } from '@/domain/group-by';
+
 import { classOf, type Entity, siblingsOf } from './entity';
 import { circuitsOf, meterFinder } from './meters';
 import { profileOf } from './profiles';
@@ -23,9 +25,7 @@ function isFeatureSwitch(entity: Entity): boolean {
 
 function activeLeads(shown: readonly Entity[]): Entity[] {
   const active = shown.filter(isActive);
-  // A switch beside a valve works the same water.
-  const hasValve = active.some(({ domain }) => domain === 'valve');
-  const proper = active.filter((entity) => !isFeatureSwitch(entity) && !(hasValve && entity.domain === 'switch'));
+  const proper = active.filter((entity) => !isFeatureSwitch(entity));
   if (proper.length > 0 || shown.some(({ domain }) => APPLIANCES.includes(domain))) return proper;
   // On a device that has nothing else, such as a pool controller, these switches are the point.
   return active.filter(({ device }) => device);
@@ -33,12 +33,9 @@ function activeLeads(shown: readonly Entity[]): Entity[] {
 
 /** A device's readings make one sensor. Where it has several of a sort, such as an alarm panel's doors, each is its own. */
 function sensorGroups(sensors: readonly Entity[]): Group[] {
-  const sorts = new Map<string, Entity[]>();
-  for (const sensor of [...sensors].sort(byImportance)) {
-    const sort = `${sensor.domain}.${readingOf(sensor) === 'reading' ? classOf(sensor) : readingOf(sensor)}`;
-    if (!sorts.has(sort)) sorts.set(sort, []);
-    sorts.get(sort)?.push(sensor);
-  }
+  const sorts = groupBy([...sensors].sort(byImportance), (sensor) =>
+    readingOf(sensor) === 'reading' ? `${sensor.domain}.${classOf(sensor)}` : readingOf(sensor),
+  );
 
   const together: Entity[] = [];
   const apart: Entity[] = [];
@@ -64,16 +61,16 @@ function groupDevice(entities: readonly Entity[]): Group[] {
   const metersOf = meterFinder(entities);
   const battery = entities.filter((entity) => readingOf(entity) === 'battery').slice(0, 1);
 
-  const consumers = active.filter(({ domain }) => domain !== 'camera');
-  const metered = active.map((lead) => ({ lead, sensors: metersOf(lead, consumers.length === 1) }));
-  const hasOwners = metered.some(({ sensors }) => sensors.length > 0);
-  const circuits = hasOwners ? [] : circuitsOf(shown);
+  const circuits = circuitsOf(shown);
+  const hasOneMeter = circuits.length <= 1;
+  const metered = active.map((lead) => ({ lead, sensors: metersOf(lead, hasOneMeter && active.length === 1) }));
+  const claimed = new Set(metered.flatMap(({ sensors }) => sensors));
 
   const readsItself = active.some(({ domain }) => domain === 'climate' || domain === 'water_heater');
   const spokenFor = [undefined, 'battery', 'powerW', 'energyKwh', ...(readsItself ? ['temperature', 'humidity'] : [])];
   return [
     ...metered,
-    ...circuits.map((lead) => ({ lead, sensors: metersOf(lead, circuits.length === 1) })),
+    ...circuits.filter((lead) => !claimed.has(lead)).map((lead) => ({ lead, sensors: metersOf(lead, hasOneMeter) })),
     ...sensorGroups(shown.filter((entity) => !spokenFor.includes(readingOf(entity)))),
   ].map(({ lead, sensors }) => ({ lead, sensors: [...sensors, ...battery] }));
 }

@@ -13,6 +13,7 @@ import { refusedBy } from '../refusal';
 import { TEXTS } from './texts';
 
 const USER = 'admin';
+const WHO_ARE_YOU = 'Shelly.GetDeviceInfo';
 /** A call that takes this long has passed the password check, so the next one may go. */
 const TURN_MS = 1_000;
 
@@ -67,13 +68,16 @@ function callsOver(channel: Channel, target: Target): Call {
     const { result, error } = await answer;
     if (!error) return result;
 
-    // After either of these two the unit has done nothing, so asking again repeats no command.
+    // Both 429 and 401 can mean that the nonce has run out. The unit has done nothing, so asking again repeats no command.
     const { code, message } = asFields(error);
-    if (code === 429 && tries === 1) return exchange(method, params, tries + 1);
+    if (code === 429 && tries === 1) {
+      challenge = undefined;
+      return exchange(method, params, tries + 1);
+    }
     if (code !== 401) throw refusedBy('Shelly', asText(message) ?? String(code));
     const previous = challenge;
     challenge = challengeSchema.safeParse(parseJson(String(message))).data;
-    if (challenge) requireUnit(challenge.realm, target);
+    if (challenge && method === WHO_ARE_YOU) requireUnit(challenge.realm, target);
     const isWorthAnother = tries === 1 || (tries === 2 && (!previous || challenge?.stale));
     if (challenge && password && isWorthAnother) return exchange(method, params, tries + 1);
     throw new DriverFailure('unauthorized');
@@ -92,7 +96,7 @@ export async function openRpc(network: Network, target: Target): Promise<Rpc> {
   const channel = openChannel(network, `${target.address}/rpc`, { signal: target.signal });
   await channel.opened();
   const call = callsOver(channel, target);
-  const info = readReply(infoSchema, await call('Shelly.GetDeviceInfo'));
+  const info = readReply(infoSchema, await call(WHO_ARE_YOU));
   requireUnit(info.id, target);
   return {
     channel,

@@ -129,6 +129,26 @@ describe('its password', () => {
     expect(JSON.stringify(shelly.received)).not.toContain(password);
   });
 
+  test.each([401, 429])('outlives a nonce that runs out with %d, and the command runs once', async (code) => {
+    const { shelly, network, driver, reopen, list } = await connectShelly({ password });
+    let hasRunOut = false;
+    const accept = (peer, request) => {
+      const far = shelly.accept(peer, request);
+      const onText = (text) => {
+        const frame = JSON.parse(text);
+        if (frame.method !== 'Switch.Set' || hasRunOut) return far.onText(text);
+        hasRunOut = true;
+        if (code === 401) far.onText(JSON.stringify({ ...frame, auth: undefined }));
+        else peer.send(JSON.stringify({ id: frame.id, error: { code } }));
+      };
+      return { ...far, onText };
+    };
+    network.hosts.set(ADDRESS, { accept });
+    driver.close();
+    await settled(reopen().send(list[0], 'on', true));
+    expect([hasRunOut, shelly.calls.length]).toEqual([true, 1]);
+  });
+
   test('signs nothing for another unit at its address, and the unit is found at its new one', async () => {
     const { shelly, network, driver, list, saved } = await connectShelly({ password });
     const other = standInShelly({ info: { id: 'shellyplus1-ffffffffffff', gen: 2 }, password: 'other' });
