@@ -1,0 +1,1 @@
+export { type Bounds, boundsOf, containsPoint, labelPoint, polygonArea } from './polygon';
