@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { RefusedEdit } from '@/domain/records/change';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { keysUnder, type KeyValueStorage, readJson } from '@/lib/storage';
 import type { Credentials, DeviceDriver, DriverDefinition, Pairing } from '@/services/device-driver';
 import { DriverFailure } from '@/services/driver-failure';
 import type { SecretStore } from '@/services/secret-store';
+
+import { saveJson } from '../records/save-json';
 
 const connectionSchema = z.object({
   id: z.string(),
@@ -76,17 +77,9 @@ export function createConnections({ storage, secrets, drivers, newId }: Connecti
   const closed = createEmitter<string>();
   const find = (id: string): Connection | undefined => state.getState().connections.find((each) => each.id === id);
 
-  function write(key: string, value: unknown): void {
-    try {
-      storage.set(key, JSON.stringify(value));
-    } catch (cause) {
-      throw new RefusedEdit('storageFull', { cause });
-    }
-  }
-
   async function save(known: Omit<Connection, 'settings'>, { settings, secret }: Credentials): Promise<Connection> {
     const connection = { ...known, settings };
-    write(`connection/${known.id}`, connection);
+    saveJson(storage, `connection/${known.id}`, connection);
     await (secret === null ? secrets.remove(secretKey(known.id)) : secrets.set(secretKey(known.id), secret));
     state.setState(({ connections }) => ({
       connections: find(known.id)
@@ -159,7 +152,7 @@ export function createConnections({ storage, secrets, drivers, newId }: Connecti
       try {
         for (const each of added) {
           const link = { ...each, linkedAt: new Date().toISOString() };
-          write(`link/${link.deviceId}`, link);
+          saveJson(storage, `link/${link.deviceId}`, link);
           links.set(link.deviceId, link);
         }
       } finally {
