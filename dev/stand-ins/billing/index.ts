@@ -8,14 +8,14 @@ type StoreAccount = {
   purchase: 'none' | 'pending' | 'owned' | 'elsewhere';
   nextPurchase: 'succeeds' | 'cancelled' | 'pending' | 'fails';
   reachable: boolean;
-  price: string;
+  euros: number;
 };
 
 export const storeAccount = createSwitches<StoreAccount>('billing', {
   purchase: 'none',
   nextPurchase: 'succeeds',
   reachable: true,
-  price: '€14.99',
+  euros: 14.99,
 });
 
 function reach(): StoreAccount {
@@ -36,7 +36,7 @@ export function standInBilling(): Billing {
     if (reachable && purchase !== previous.purchase) updates.emit(ownership());
   });
   return {
-    getPrice: async () => reach().price,
+    getPrice: async () => reach().euros.toLocaleString(navigator.language, { style: 'currency', currency: 'EUR' }),
     refresh: async () => ownership(),
     acknowledge: async () => void reach(),
     subscribe: updates.subscribe,

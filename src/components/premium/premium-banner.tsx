@@ -8,10 +8,11 @@ import { FEATURE_LOOKS } from './feature-looks';
 
 const NIGHT = PALETTES.dark;
 
+const HOUSE = 'M0 0H160V260H0Z';
 const ROOMS = [
   { feature: 'devices', x: 0, y: 0, width: 66, height: 58 },
   { feature: 'scenarios', x: 0, y: 58, width: 52, height: 52 },
-  { feature: 'widgets', x: 52, y: 58, width: 54, height: 52 },
+  { feature: 'widgets', x: 52, y: 58, width: 56, height: 52 },
 ] as const;
 
 /** A house at night, with its rooms lit. */
@@ -33,7 +34,7 @@ function NightPlan(): ReactElement {
       </Defs>
       <Circle cx={230} cy={50} r={200} fill={`url(#sky${id})`} />
       <G transform="translate(172 22) rotate(-9)">
-        <Path d="M0 0H160V110H106V150H0Z" fill={NIGHT.room} />
+        <Path d={HOUSE} fill={NIGHT.room} />
         {ROOMS.map(({ feature, x, y, width, height }) => (
           <G key={feature} transform={`translate(${x} ${y})`}>
             <Rect width={width} height={height} fill={`url(#${feature}${id})`} stroke={NIGHT.innerWall} />
@@ -43,7 +44,7 @@ function NightPlan(): ReactElement {
             </G>
           </G>
         ))}
-        <Path d="M0 0H160V110H106V150H0Z" fill="none" stroke={NIGHT.outerWall} strokeWidth={3} strokeLinejoin="round" />
+        <Path d={HOUSE} fill="none" stroke={NIGHT.outerWall} strokeWidth={3} strokeLinejoin="round" />
       </G>
     </Svg>
   );

@@ -60,13 +60,14 @@ function button(face: WidgetNode, color: string, target?: Target): WidgetBox {
 
 function actionButton(tile: Tile, { face, value }: QuickAction, colors: Palette, target?: Target): WidgetBox {
   if (face === 'toggle' && value === false) return button(glyph(mdiPower, 20, colors.onAccent), colors.accent, target);
-  if (face !== 'water') return button(glyph(FACES[face], 20, colors.ink), colors.sunken, target);
+  const fill = tile.active ? colors.card : colors.sunken;
+  if (face !== 'water') return button(glyph(FACES[face], 20, colors.ink), fill, target);
   const minutes = column(
     { centred: true },
     words(String(value), 12, colors.ink, { bold: true }),
     words('min', 9, colors.ink),
   );
-  return button(minutes, colors.sunken, target);
+  return button(minutes, fill, target);
 }
 
 function actionName({ device }: Tile, { face, control, value }: QuickAction): string {
