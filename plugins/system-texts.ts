@@ -43,7 +43,14 @@ export function permissionTexts(language: Language): Record<string, string> {
 }
 
 function widgetDescriptions(language: Language): Record<string, string> {
-  return Object.fromEntries(Object.values(ANDROID_WIDGETS).map((name) => [`widget_${name.toLowerCase()}_description`, SYSTEM_TEXTS.widget[language]]));
+  return Object.fromEntries(
+    Object.values(ANDROID_WIDGETS).map((name) => [
+      `widget_${name.toLowerCase()}_description`,
+      SYSTEM_TEXTS.widget[language],
+    ]),
+  );
 }
 
-export const LOCALES = Object.fromEntries(LANGUAGES.map((language) => [language, { ios: permissionTexts(language), android: widgetDescriptions(language) }]));
+export const LOCALES = Object.fromEntries(
+  LANGUAGES.map((language) => [language, { ios: permissionTexts(language), android: widgetDescriptions(language) }]),
+);

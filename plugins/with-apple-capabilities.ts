@@ -14,10 +14,14 @@ const withEntitlements: ConfigPlugin = (config) =>
 /** The App Store refuses an app that links HomeKit and does not say why. */
 const withoutHomeKitModule: ConfigPlugin = (config) =>
   withPodfile(config, (mod) => {
-    mod.modResults.contents = mod.modResults.contents.replace(/use_expo_modules!$/m, "use_expo_modules!(exclude: ['home-kit'])");
+    mod.modResults.contents = mod.modResults.contents.replace(
+      /use_expo_modules!$/m,
+      "use_expo_modules!(exclude: ['home-kit'])",
+    );
     return mod;
   });
 
-const withAppleCapabilities: ConfigPlugin = (config) => withEntitlements(releaseSettings.appleHome ? config : withoutHomeKitModule(config));
+const withAppleCapabilities: ConfigPlugin = (config) =>
+  withEntitlements(releaseSettings.appleHome ? config : withoutHomeKitModule(config));
 
 export default withAppleCapabilities;

@@ -1,4 +1,12 @@
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withEntitlementsPlist, withGradleProperties, withInfoPlist, withPlugins } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+  withInfoPlist,
+  withPlugins,
+} from 'expo/config-plugins';
 
 import { releaseSettings } from '../adapters/release-settings';
 
@@ -6,7 +14,11 @@ const CAR_SERVICE = 'com.margelo.nitro.swe.iternio.reactnativeautoplay.AndroidAu
 
 const withIotCategory: ConfigPlugin = (config) =>
   withGradleProperties(config, (mod) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, 'ReactNativeAutoPlay_androidAutoAppCategory', 'iot');
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'ReactNativeAutoPlay_androidAutoAppCategory',
+      'iot',
+    );
     return mod;
   });
 
@@ -35,7 +47,11 @@ const withCarPlayScene: ConfigPlugin = (config) =>
       UISceneConfigurations: {
         ...phone.UISceneConfigurations,
         CPTemplateApplicationSceneSessionRoleApplication: [
-          { UISceneClassName: 'CPTemplateApplicationScene', UISceneConfigurationName: 'CarPlayHeadUnit', UISceneDelegateClassName: 'HeadUnitSceneDelegate' },
+          {
+            UISceneClassName: 'CPTemplateApplicationScene',
+            UISceneConfigurationName: 'CarPlayHeadUnit',
+            UISceneDelegateClassName: 'HeadUnitSceneDelegate',
+          },
         ],
       },
     };
@@ -43,6 +59,10 @@ const withCarPlayScene: ConfigPlugin = (config) =>
   });
 
 const withCarScreen: ConfigPlugin = (config) =>
-  withPlugins(config, [withIotCategory, withoutLocationService, ...(releaseSettings.carPlay ? [withCarPlayEntitlement, withCarPlayScene] : [])]);
+  withPlugins(config, [
+    withIotCategory,
+    withoutLocationService,
+    ...(releaseSettings.carPlay ? [withCarPlayEntitlement, withCarPlayScene] : []),
+  ]);
 
 export default withCarScreen;

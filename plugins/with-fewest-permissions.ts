@@ -26,6 +26,7 @@ const withLocationForOldScans: ConfigPlugin = (config) =>
     return mod;
   });
 
-const withFewestPermissions: ConfigPlugin = (config) => AndroidConfig.Permissions.withBlockedPermissions(withLocationForOldScans(config), UNUSED);
+const withFewestPermissions: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withBlockedPermissions(withLocationForOldScans(config), UNUSED);
 
 export default withFewestPermissions;

@@ -16,8 +16,19 @@ export function checkBundles(folder: string): void {
     const { sources } = JSON.parse(read(`${bundle}.map`).toString()) as { sources: string[] };
     const own = sources.filter((source) => !source.includes('node_modules/'));
     check(`${platform} is Hermes bytecode`, read(bundle).toString('hex', 0, 8), HERMES_MAGIC);
-    check(`${platform} has the real services`, own.some((source) => /^\/?adapters\/services\.ts$/.test(source)));
-    check(`${platform} has nothing from dev/ or test/`, own.filter((source) => DEVELOPMENT_ONLY.test(source)), []);
-    check(`${platform} has only the icons that it uses`, sources.filter((source) => source.includes('@mdi/js')), []);
+    check(
+      `${platform} has the real services`,
+      own.some((source) => /^\/?adapters\/services\.ts$/.test(source)),
+    );
+    check(
+      `${platform} has nothing from dev/ or test/`,
+      own.filter((source) => DEVELOPMENT_ONLY.test(source)),
+      [],
+    );
+    check(
+      `${platform} has only the icons that it uses`,
+      sources.filter((source) => source.includes('@mdi/js')),
+      [],
+    );
   }
 }

@@ -19,7 +19,11 @@ export function checkIos({ read, linkedPackages }: Project, settings: ReleaseSet
   const linked = linkedPackages('ios');
   const transport = info.NSAppTransportSecurity;
   const groups = 'com.apple.security.application-groups';
-  const prompts = ['NSBluetoothAlwaysUsageDescription', 'NSLocalNetworkUsageDescription', ...when(appleHome, 'NSHomeKitUsageDescription')];
+  const prompts = [
+    'NSBluetoothAlwaysUsageDescription',
+    'NSLocalNetworkUsageDescription',
+    ...when(appleHome, 'NSHomeKitUsageDescription'),
+  ];
   const translations = LANGUAGES.map((language) => read(`ios/Domaplan/Supporting/${language}.lproj/InfoPlist.strings`));
 
   check('iOS has only the entitlements needed', Object.keys(entitlements), [
@@ -28,21 +32,43 @@ export function checkIos({ read, linkedPackages }: Project, settings: ReleaseSet
     ...when(appleHome, 'com.apple.developer.homekit'),
     ...when(carPlay, 'com.apple.developer.carplay-driving-task'),
   ]);
-  check('iOS asks only for the permissions needed', Object.keys(info).filter((key) => key.endsWith('UsageDescription')), prompts);
-  check('iOS asks in five languages', new Set(translations.filter((text) => prompts.every((key) => text.includes(key)))).size, 5);
+  check(
+    'iOS asks only for the permissions needed',
+    Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
+    prompts,
+  );
+  check(
+    'iOS asks in five languages',
+    new Set(translations.filter((text) => prompts.every((key) => text.includes(key)))).size,
+    5,
+  );
   check('iOS runs nothing in the background', info.UIBackgroundModes ?? [], []);
   check('iOS allows plain HTTP only nearby', transport.NSAllowsLocalNetworking && !transport.NSAllowsArbitraryLoads);
   check('iOS may browse for hubs', info.NSBonjourServices.includes('_home-assistant._tcp'));
   check('iOS turns every way', info.UISupportedInterfaceOrientations.length, 4);
-  check('iOS has the widget target', xcodeProject.includes(`${iosBundleId}.ExpoWidgetsTarget`));
-  check('iOS has the medium and the large widget', read(`ios/ExpoWidgetsTarget/${IOS_WIDGET}.swift`).includes('[.systemMedium, .systemLarge]'));
-  check('iOS shares its app group with the widget', [...entitlements[groups], ...widgetEntitlements[groups]], [`group.${iosBundleId}`, `group.${iosBundleId}`]);
+  check('iOS has the widget target', xcodeProject.includes(`${iosBundleId}.widgets`));
+  check(
+    'iOS has the medium and the large widget',
+    read(`ios/ExpoWidgetsTarget/${IOS_WIDGET}.swift`).includes('[.systemMedium, .systemLarge]'),
+  );
+  check(
+    'iOS shares its app group with the widget',
+    [...entitlements[groups], ...widgetEntitlements[groups]],
+    [`group.${iosBundleId}`, `group.${iosBundleId}`],
+  );
   check('iOS has a car scene only with CarPlay', Object.keys(info.UIApplicationSceneManifest.UISceneConfigurations), [
     'UIWindowSceneSessionRoleApplication',
     ...when(carPlay, 'CPTemplateApplicationSceneSessionRoleApplication'),
   ]);
   check('iOS links the car library only with CarPlay', '@iternio/react-native-auto-play' in linked, carPlay);
-  check('iOS links HomeKit only with Apple Home', 'home-kit' in linked && !read('ios/Podfile').includes("exclude: ['home-kit']"), appleHome);
-  check('iOS ships its privacy manifest', xcodeProject.includes('PrivacyInfo.xcprivacy') && privacy.NSPrivacyTracking === false);
+  check(
+    'iOS links HomeKit only with Apple Home',
+    'home-kit' in linked && !read('ios/Podfile').includes("exclude: ['home-kit']"),
+    appleHome,
+  );
+  check(
+    'iOS ships its privacy manifest',
+    xcodeProject.includes('PrivacyInfo.xcprivacy') && privacy.NSPrivacyTracking === false,
+  );
   check('iOS declares collected data only with sync', privacy.NSPrivacyCollectedDataTypes.length > 0, syncUrl !== null);
 }

@@ -10,7 +10,8 @@ const { light, dark } = PALETTES;
 
 const HOUSE = 'M0 -318 296 -84V282H-296V-84Z';
 const INNER_WALLS = 'M-296 -16H104M228 -16H296M52 -16V282M-60 -16V-76M-60 -190V-264';
-const BULB = 'M-24 40V26A54 54 0 1 1 24 26V40Q24 48 16 48H-16Q-24 48 -24 40ZM-12 58H12A9 9 0 0 1 12 76H-12A9 9 0 0 1 -12 58Z';
+const BULB =
+  'M-24 40V26A54 54 0 1 1 24 26V40Q24 48 16 48H-16Q-24 48 -24 40ZM-12 58H12A9 9 0 0 1 12 76H-12A9 9 0 0 1 -12 58Z';
 
 /** A house whose front is a floor plan, with a lamp lit in one room. With no `rooms` it is all in one colour. */
 function mark(scale: number, walls: string, rooms?: string): string {

@@ -18,7 +18,9 @@ export type Project = {
 function openProject(folder: string, variables: Record<string, string>): Project {
   function autolinking<T>(command: string, platform: string): T {
     const args = [require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json'];
-    return JSON.parse(execFileSync(process.execPath, args, { cwd: folder, env: { ...process.env, ...variables }, encoding: 'utf8' })) as T;
+    return JSON.parse(
+      execFileSync(process.execPath, args, { cwd: folder, env: { ...process.env, ...variables }, encoding: 'utf8' }),
+    ) as T;
   }
 
   return {
@@ -26,7 +28,10 @@ function openProject(folder: string, variables: Record<string, string>): Project
     read: (file) => readFileSync(path.join(folder, file), 'utf8'),
     linkedPackages: (platform) => {
       const modules = autolinking<Record<string, { path: string }>>('search', platform === 'ios' ? 'apple' : platform);
-      const { dependencies } = autolinking<{ dependencies: Record<string, { root: string }> }>('react-native-config', platform);
+      const { dependencies } = autolinking<{ dependencies: Record<string, { root: string }> }>(
+        'react-native-config',
+        platform,
+      );
       return Object.fromEntries([
         ...Object.entries(modules).map(([name, module]) => [name, module.path]),
         ...Object.entries(dependencies).map(([name, { root }]) => [name, root]),
@@ -36,7 +41,11 @@ function openProject(folder: string, variables: Record<string, string>): Project
 }
 
 /** Prebuild rewrites package.json and any ios/ and android/ that are there, so it works on a copy. */
-export async function withPrebuild(root: string, variables: Record<string, string>, inspect: (project: Project) => Promise<void>): Promise<void> {
+export async function withPrebuild(
+  root: string,
+  variables: Record<string, string>,
+  inspect: (project: Project) => Promise<void>,
+): Promise<void> {
   const folder = mkdtempSync(path.join(tmpdir(), 'domaplan-prebuild-'));
   try {
     for (const name of COPIED) cpSync(path.join(root, name), path.join(folder, name), { recursive: true });
