@@ -26,7 +26,8 @@ export function Slider({ gradient, icon, renderHeading, ...adjustable }: SliderP
   const { label, describe, disabled } = adjustable;
   const [width, setWidth] = useState(0);
   const inset = icon === undefined ? KNOB / 2 : 0;
-  const drag = useDragValue(adjustable, ({ x }) => (x - inset) / Math.max(1, width - 2 * inset));
+  const shareAt = ({ x }: { x: number }): number => (x - inset) / Math.max(1, width - 2 * inset);
+  const drag = useDragValue(adjustable, { tapped: shareAt, dragged: shareAt });
   const { shown, share, isHeld } = drag;
   const reach = useAnimatedStyle(() => {
     const percent = `${share * 100}%` as const;

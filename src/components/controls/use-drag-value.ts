@@ -1,3 +1,4 @@
+import type { Point } from '@domaplan/records';
 import { useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
@@ -23,6 +24,8 @@ type DragValue = {
   shown: number | undefined;
   /** From 0 to 1 along the range. */
   share: number;
+  /** Where the value was when the finger came down. */
+  restingShare: number;
   isHeld: boolean;
   pan: PanGesture;
   tap: TapGesture;
@@ -30,18 +33,32 @@ type DragValue = {
   spoken: ViewProps & { onKeyDown: (event: { key: string }) => void };
 };
 
+/** How a touch on the gesture's view reads as a share of the range. */
+type Track = {
+  /** Undefined for a tap that misses the track. */
+  tapped: (point: Point) => number | undefined;
+  dragged: (point: Point, shares: { resting: number; held: number }) => number;
+};
+
+export function shareOf(value: number | undefined, { min, max }: Range): number {
+  return value === undefined ? 0 : Math.min(1, Math.max(0, (value - min) / (max - min || 1)));
+}
+
 const KEY_STEPS: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 /** What sliders and the dial share. One touch gives one `onChange`, when the finger lifts. */
 export function useDragValue(
   { label, range, value, describe, disabled = false, onChange }: Adjustable,
-  shareAt: (point: { x: number; y: number }) => number,
+  track: Track,
 ): DragValue {
   const { min, max, step } = range;
-  const [held, setHeld] = useState<number>();
-  const shown = held ?? value;
+  const [held, setHeld] = useState<{ value: number; restingShare: number }>();
+  const shown = held?.value ?? value;
+  const share = shareOf(shown, range);
+  const restingShare = held?.restingShare ?? share;
   const steps = (max - min) / step;
-  const valueAt = (point: { x: number; y: number }): number => fitToRange(min + shareAt(point) * (max - min), range);
+  const valueAt = (at: number): number => fitToRange(min + at * (max - min), range);
+  const draggedTo = (point: Point): number => valueAt(track.dragged(point, { resting: restingShare, held: share }));
   const stride = steps > MOST_FELT_STEPS ? step * Math.round(steps / 20) : step;
 
   function nudge(direction: number | undefined): void {
@@ -52,25 +69,28 @@ export function useDragValue(
     .runOnJS(true)
     .enabled(!disabled)
     .onUpdate((point) => {
-      const next = valueAt(point);
-      if (next !== shown && steps <= MOST_FELT_STEPS) haptics.tick();
-      setHeld(next);
+      const next = draggedTo(point);
+      if (next === held?.value) return;
+      if (steps <= MOST_FELT_STEPS) haptics.tick();
+      setHeld({ value: next, restingShare });
     })
-    .onEnd((point, isFinished) => isFinished && onChange(valueAt(point)))
+    .onEnd((point, isFinished) => isFinished && onChange(draggedTo(point)))
     .onFinalize(() => setHeld(undefined));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(!disabled)
     .maxDistance(8)
     .onEnd((point, isFinished) => {
-      if (!isFinished) return;
+      const at = track.tapped(point);
+      if (!isFinished || at === undefined) return;
       haptics.tick();
-      onChange(valueAt(point));
+      onChange(valueAt(at));
     });
 
   return {
     shown,
-    share: shown === undefined ? 0 : Math.min(1, Math.max(0, (shown - min) / (max - min || 1))),
+    share,
+    restingShare,
     isHeld: held !== undefined,
     pan,
     tap,

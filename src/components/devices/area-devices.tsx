@@ -31,7 +31,7 @@ export function AreaDevices({ deviceIds, onOpen }: AreaDevicesProps): ReactEleme
       {devices.length > shown && (
         <Button tone="plain" size="small" label={t('devices.showMore')} onPress={() => setShown(shown * 2)} />
       )}
-      <LightsOffButton devices={devices} tone="sunken" />
+      <LightsOffButton devices={devices} />
     </View>
   );
 }

@@ -8,10 +8,10 @@ import { useHome } from '@/stores/hooks';
 import { Button } from '../ui/button';
 import { useTally } from './use-tally';
 
-type LightsOffButtonProps = { devices: readonly Device[]; tone: 'sunken' | 'raised'; className?: string };
+type LightsOffButtonProps = { devices: readonly Device[]; className?: string };
 
 /** Switches off the lights that are on. It stays in place, disabled, when none is. */
-export function LightsOffButton({ devices, ...look }: LightsOffButtonProps): ReactElement | null {
+export function LightsOffButton({ devices, className }: LightsOffButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { commands, states } = useHome();
   const isAnyLit = useTally(devices, ({ lit }) => lit.size > 0);
@@ -27,7 +27,8 @@ export function LightsOffButton({ devices, ...look }: LightsOffButtonProps): Rea
 
   return (
     <Button
-      {...look}
+      tone="sunken"
+      className={className}
       size="small"
       icon={mdiLightbulbGroupOffOutline}
       label={t('devices.lightsOff')}

@@ -1,44 +1,22 @@
-import { mdiChartBar, mdiChevronRight } from '@mdi/js';
+import { mdiChevronRight } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { switchControl } from '@/domain/devices/capabilities';
-import { showTab, useAppNavigation } from '@/lib/navigation';
+import { useAppNavigation } from '@/lib/navigation';
 
 import { LiveView } from '../cameras/live-view';
 import { DeviceControls } from '../controls/device-controls';
-import { PowerButton } from '../controls/power-button';
-import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { GlyphDisc } from './device-glyph';
+import { DeviceHeading } from './device-heading';
 import { DeviceWhereabouts } from './device-whereabouts';
+import { EnergyLink } from './energy-link';
 import { ReachNotice } from './reach-notice';
 import { knownReadings } from './readings';
 import { StarButton } from './star-button';
 import { type Described, useDescribed } from './use-described';
-
-function Heading({ described }: { described: Described }): ReactElement {
-  const { device, live, look, summary } = described;
-  const power = switchControl(device);
-  return (
-    <View className="flex-row items-center gap-1">
-      <GlyphDisc description={described} size={48} busy={live.pending.some((control) => control !== power)} />
-      <View className="ml-2 flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2} className="text-[18px]">
-          {device.name}
-        </Text>
-        <Text variant="caption" aria-live="polite" className={look === 'alarm' ? 'text-danger' : undefined}>
-          {summary}
-        </Text>
-      </View>
-      <StarButton device={device} tone="plain" />
-      {power && <PowerButton device={device} live={live} control={power} className="size-12" />}
-    </View>
-  );
-}
 
 function Readings({ device, live }: Described): ReactElement | null {
   const readings = knownReadings(device, live.values);
@@ -72,32 +50,25 @@ export function QuickControls({ deviceId, onLeave }: QuickControlsProps): ReactE
   const described = useDescribed(deviceId);
   if (!described) return null;
   const { device, live } = described;
-  const leaveFor = (open: () => void) => (): void => {
-    onLeave?.();
-    open();
-  };
   return (
     <View key={deviceId} className="gap-4">
-      <Heading described={described} />
+      <DeviceHeading described={described} title={device.name}>
+        <StarButton device={device} tone="plain" />
+      </DeviceHeading>
       <ReachNotice deviceId={deviceId} status={live.status} onLeave={onLeave} />
       {live.status === 'online' && device.capabilities.includes('liveView') && (
         <LiveView deviceId={deviceId} onLeave={onLeave} />
       )}
       <DeviceControls device={device} live={live} />
       <Readings {...described} />
-      {device.kind === 'energyMonitor' && live.status !== 'unlinked' && (
-        <Button
-          tone="sunken"
-          size="small"
-          icon={mdiChartBar}
-          label={t('devices.energyHistory')}
-          onPress={leaveFor(() => showTab(navigation, 'Energy', { deviceId }))}
-        />
-      )}
+      <EnergyLink {...described} onLeave={onLeave} />
       <Touchable
         label={t('devices.details')}
         className="-mb-1 min-h-[52px] flex-row items-center gap-2 border-t border-hairline pt-2"
-        onPress={leaveFor(() => navigation.navigate('DeviceDetail', { deviceId }))}
+        onPress={() => {
+          onLeave?.();
+          navigation.navigate('DeviceDetail', { deviceId });
+        }}
       >
         <Text variant="label">{t('devices.details')}</Text>
         <Text variant="caption" numberOfLines={2} className="flex-1 text-right">

@@ -1,13 +1,57 @@
-import type { ReactElement } from 'react';
+import { mdiFloorPlan, mdiPencilOutline } from '@mdi/js';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinFacts } from '@/components/controls/words';
+import { CardGrid } from '@/components/devices/card-grid';
+import { useAreas } from '@/components/devices/use-areas';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
+import { useAppNavigation } from '@/lib/navigation';
+
+import { AreaCard } from './area-card';
 
 export function ZonesScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const areas = useAreas();
+  const sections = useMemo(
+    () =>
+      [...new Set(areas.map(({ floor }) => floor))].map((floor) => ({
+        key: floor?.id ?? 'outdoors',
+        title: floor?.name ?? t('devices.zones.outdoors'),
+        items: areas.filter((each) => each.floor === floor),
+      })),
+    [areas, t],
+  );
+  const rooms = areas.filter(({ floor }) => floor).length;
+  const zones = areas.length - rooms;
+  const census = joinFacts([
+    rooms > 0 && t('devices.zones.rooms', { count: rooms }),
+    zones > 0 && t('devices.zones.zones', { count: zones }),
+  ]);
+  const draw = (): void => navigation.navigate('Editor');
+
   return (
-    <Screen title={t('shell.sections.Zones')} leading="menu">
-      {null}
+    <Screen
+      title={t('shell.sections.Zones')}
+      subtitle={census || undefined}
+      leading="menu"
+      actions={
+        areas.length > 0 && <RoundButton icon={mdiPencilOutline} label={t('devices.zones.draw')} onPress={draw} />
+      }
+    >
+      <CardGrid
+        sections={sections}
+        renderCard={(each) => <AreaCard {...each} />}
+        empty={
+          <EmptyState icon={mdiFloorPlan} title={t('devices.zones.empty')} message={t('devices.zones.emptyHint')}>
+            <Button icon={mdiPencilOutline} label={t('devices.zones.draw')} onPress={draw} />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

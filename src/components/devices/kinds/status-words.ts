@@ -39,8 +39,15 @@ const opening: Teller = (device, values) => {
   return position === undefined ? null : { summary: describeValue(device, 'position', position), badge };
 };
 
+/** What stands before a target temperature: "Heating to". */
+export function climateGoal(values: DeviceValues): string {
+  const { activity } = values;
+  if (isSwitchedOff(values)) return i18n.t('devices.value.on.false');
+  return i18n.t(`devices.goal.${activity === 'heating' || activity === 'cooling' ? activity : 'set'}`);
+}
+
 const climate: Teller = (device, values) => {
-  const { temperature, targetTemperature, activity, mode, heat } = values;
+  const { temperature, targetTemperature, mode, heat } = values;
   if (targetTemperature === undefined && mode === undefined && heat === undefined) return null;
   const now = temperature === undefined ? null : degrees(temperature);
   const shown = temperature ?? targetTemperature;
@@ -49,9 +56,7 @@ const climate: Teller = (device, values) => {
   if (targetTemperature === undefined) {
     return { summary: joinFacts([said(device, values, 'mode') ?? said(device, values, 'heat'), now]), badge };
   }
-  const target = degrees(targetTemperature);
-  const goal = activity === 'heating' || activity === 'cooling' ? activity : 'set';
-  return { summary: `${i18n.t(`devices.goal.${goal}`)} ${target}`, badge };
+  return { summary: `${climateGoal(values)} ${degrees(targetTemperature)}`, badge };
 };
 
 const switched: Teller = (device, values) => {
