@@ -1,4 +1,4 @@
-import type { Controllable, DeviceValues, Reading } from './capabilities';
+import { type Controllable, type DeviceValues, type Reading, READINGS } from './capabilities';
 import type { LiveDevice } from './live-device';
 import type { Wish } from './wish';
 
@@ -11,6 +11,15 @@ export function alarmOf({ traits }: Controllable, { smoke, leak, reading, activi
   if (leak) return 'leak';
   if (reading === true && (traits.deviceClass === 'co' || traits.deviceClass === 'gas')) return 'reading';
   return activity === 'error' ? 'activity' : null;
+}
+
+/** A door contact that also measures its temperature is still a door contact. */
+const DEFINING: readonly Reading[] = ['leak', 'smoke', 'open', 'motion', 'reading'];
+const RANKED = [...new Set([...DEFINING, ...READINGS])].filter((name) => name !== 'activity');
+
+/** What a device measures, the thing that it is there for first. Its activity is a status, and left out. */
+export function rankedReadings({ capabilities = [] }: Partial<Controllable>): Reading[] {
+  return RANKED.filter((name) => capabilities.includes(name));
 }
 
 export function isTravelling({ activity }: DeviceValues): boolean {

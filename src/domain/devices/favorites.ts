@@ -2,13 +2,14 @@ import type { Device, Shortcut } from '@domaplan/records';
 
 import type { Change } from '../records/change';
 import { toggleShortcut } from '../records/shortcuts';
-import { type Capability, type Controllable, offeredControls, offeredReadings } from './capabilities';
+import { type Capability, type Controllable, offeredControls } from './capabilities';
+import { rankedReadings } from './condition';
 
 /** What can be starred, the main one first. A device with no control is starred for what it shows. */
 export function starrable(device: Controllable): Capability[] {
   const controls = offeredControls(device);
   if (device.capabilities.includes('liveView')) return ['liveView', ...controls];
-  return controls.length > 0 ? controls : offeredReadings(device).slice(0, 1);
+  return controls.length > 0 ? controls : rankedReadings(device).slice(0, 1);
 }
 
 /** The device's own star: it adds the main control, or takes out every favorite of the device. */

@@ -1,7 +1,6 @@
 import { mdiFloorPlan, mdiLightbulbGroupOutline, mdiPlus } from '@mdi/js';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { joinFacts } from '@/components/controls/words';
 import { DeviceGrid } from '@/components/devices/device-grid';

@@ -37,7 +37,7 @@ import {
   mdiWindowShutterOpen,
 } from '@mdi/js';
 
-import { READINGS } from '@/domain/devices/capabilities';
+import { rankedReadings } from '@/domain/devices/condition';
 import { i18n } from '@/lib/i18n';
 import type { ColorRole } from '@/lib/theme/palette';
 
@@ -88,7 +88,7 @@ function knownKind(kind: string): keyof typeof KINDS {
 export function kindOf({ kind, capabilities, traits }: Classified): KindLook & { kind: keyof typeof KINDS } {
   const known = knownKind(kind);
   const { tint, ...glyphs } = KINDS[known];
-  const firstReading = known === 'sensor' ? READINGS.find((each) => capabilities?.includes(each)) : undefined;
+  const firstReading = known === 'sensor' ? rankedReadings({ capabilities })[0] : undefined;
   const hasClasses = known === 'sensor' || known === 'shutter';
   const ofClass = hasClasses ? (CLASS_GLYPHS.get(traits?.deviceClass) ?? CLASS_GLYPHS.get(firstReading)) : undefined;
   return { kind: known, tint, ...(ofClass ?? glyphs) };

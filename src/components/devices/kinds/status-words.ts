@@ -1,9 +1,9 @@
-import { type Controllable, type DeviceValues, offeredReadings, valueOf } from '@/domain/devices/capabilities';
-import { alarmOf, isSwitchedOff, isTravelling } from '@/domain/devices/condition';
+import { type Controllable, type DeviceValues, type Reading, valueOf } from '@/domain/devices/capabilities';
+import { alarmOf, isSwitchedOff, isTravelling, rankedReadings } from '@/domain/devices/condition';
 import type { LiveDevice } from '@/domain/devices/live-device';
 import { i18n } from '@/lib/i18n';
 
-import { controlName, currentFormat, degrees, describeValue, joinFacts } from '../../controls/words';
+import { controlName, currentFormat, degrees, describeValue, deviceClassName, joinFacts } from '../../controls/words';
 
 export type StatusWords = {
   /** One line, such as "On · 70%". */
@@ -71,33 +71,42 @@ const switched: Teller = (device, values) => {
   return { summary: joinFacts([i18n.t('devices.value.on.true'), said(device, values, 'brightness') ?? badge]), badge };
 };
 
+function readingBadge(device: Controllable, values: DeviceValues, name: Reading): string | null {
+  const value = values[name];
+  if (typeof value !== 'number') return name === 'open' && value ? said(device, values, name) : null;
+  if (name === 'battery') return null;
+  return name === 'temperature' ? degrees(value, 0) : said(device, values, name);
+}
+
 const measuring: Teller = (device, values) => {
-  const known = offeredReadings(device).filter((name) => values[name] !== undefined);
-  const [first, second] = known;
+  const [first, second] = rankedReadings(device).filter((name) => values[name] !== undefined);
   if (!first) return null;
-  const { temperature, powerW, open } = values;
-  const value = said(device, values, first);
-  if (first === 'powerW' && powerW !== undefined && powerW < 0) {
-    const power = describeValue(device, 'powerW', -powerW);
-    return { summary: i18n.t('devices.status.exporting', { power }), badge: value };
+  const badge = readingBadge(device, values, first);
+  const { powerW = 0 } = values;
+  if (first === 'powerW' && powerW < 0) {
+    return { summary: i18n.t('devices.status.exporting', { power: describeValue(device, first, -powerW) }), badge };
   }
-  const isMinor = second === undefined || second === 'battery' || second === 'energyKwh';
-  const summary = joinFacts([value, isMinor ? null : said(device, values, second)]);
-  if (open) return { summary: describeValue(device, 'open', true), badge: describeValue(device, 'open', true) };
-  if (first === 'temperature' && temperature !== undefined) return { summary, badge: degrees(temperature, 0) };
-  return { summary, badge: typeof values[first] === 'number' && first !== 'battery' ? value : null };
+  const isWorthTelling = second !== undefined && second !== 'battery' && second !== 'energyKwh';
+  const summary = joinFacts([
+    first === 'reading' && deviceClassName(device.traits.deviceClass),
+    said(device, values, first),
+    isWorthTelling && said(device, values, second),
+  ]);
+  return { summary, badge };
 };
 
 /** The first that has something to say speaks. None asks for the kind to know what the device can do. */
 const TELLERS = [alarm, mowing, opening, climate, switched, measuring];
 
-export function statusWords(device: Controllable, { status, values, updatedAt }: LiveDevice): StatusWords {
+export function statusWords(device: Controllable, { status, values, reported, updatedAt }: LiveDevice): StatusWords {
   if (status === 'unlinked')
     return { summary: i18n.t('devices.status.unlinked'), badge: i18n.t('devices.status.setUp') };
   if (status === 'offline')
     return { summary: i18n.t('devices.status.offline'), badge: i18n.t('devices.status.offline') };
+  // A shutter is where it says it is, and not yet where it was sent.
+  const told = values.position === reported.position ? values : { ...values, position: reported.position };
   for (const tell of TELLERS) {
-    const words = tell(device, values);
+    const words = tell(device, told);
     if (words) return words;
   }
   return { summary: i18n.t(updatedAt === null ? 'devices.status.connecting' : 'devices.status.online'), badge: null };

@@ -12,6 +12,7 @@ import { useSend } from '@/components/controls/use-send';
 import { degrees } from '@/components/controls/words';
 import { climateGoal } from '@/components/devices/kinds/status-words';
 import type { Described } from '@/components/devices/use-described';
+import { Text } from '@/components/ui/text';
 import { DIAL_GRADIENTS } from '@/lib/theme/devices-colors';
 import { MOTION } from '@/lib/theme/motion';
 import { withAlpha } from '@/lib/theme/palette';
