@@ -1,4 +1,4 @@
-import { mdiWeatherSunny, mdiWindowShutterOpen } from '@mdi/js';
+import { mdiArrowExpandVertical, mdiWhiteBalanceSunny } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,8 +15,8 @@ import type { Adjustable } from './use-drag-value';
 import { controlName, describeValue } from './words';
 
 const SHAPES: Record<NumericControl, { icon?: string; presets?: number[]; hasStepper?: true }> = {
-  brightness: { icon: mdiWeatherSunny, presets: [10, 40, 70, 100] },
-  position: { icon: mdiWindowShutterOpen, presets: [25, 50, 75] },
+  brightness: { icon: mdiWhiteBalanceSunny, presets: [10, 40, 70, 100] },
+  position: { icon: mdiArrowExpandVertical, presets: [25, 50, 75] },
   warmth: {},
   targetTemperature: { hasStepper: true },
   runMinutes: { hasStepper: true, presets: [5, 10, 20, 30] },

@@ -65,7 +65,7 @@ export function Slider({ gradient, icon, renderHeading, ...adjustable }: SliderP
             </>
           ) : (
             <View className="h-14 justify-center overflow-hidden rounded-2xl bg-sunken">
-              <Animated.View style={[styles.reach, reach]}>
+              <Animated.View style={[styles.reach, styles.fill, reach]}>
                 {paint}
                 {share > 0.2 && <View className="mr-3 h-6 w-1 self-end rounded-full bg-on-accent opacity-40" />}
               </Animated.View>
@@ -82,6 +82,8 @@ export function Slider({ gradient, icon, renderHeading, ...adjustable }: SliderP
 
 const styles = StyleSheet.create({
   reach: { height: '100%', justifyContent: 'center' },
+  // A sliver stays at zero, so that it still looks like something to pull.
+  fill: { minWidth: 8 },
   knobLane: { position: 'absolute', top: 0, bottom: 0, left: KNOB / 2, right: KNOB / 2 },
   knob: { position: 'absolute', right: -KNOB / 2, width: KNOB, height: KNOB },
 });

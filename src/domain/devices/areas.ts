@@ -1,6 +1,7 @@
 import type { Device, Floor, Room, Zone } from '@domaplan/records';
 
 import { spreadInside } from '../geometry';
+import { groupBy } from '../group-by';
 import type { Change } from '../records/change';
 import { groundFloor, type HomeView } from '../records/home-view';
 
@@ -26,11 +27,13 @@ function storey(floor: Floor | null): number {
 /** Every room and zone, floor by floor, those with the most devices first. */
 export function furnishedAreas({ floors, rooms, zones, devices }: Layout): FurnishedArea[] {
   const floorById = new Map(floors.map((floor) => [floor.id, floor]));
-  const byId = new Map<string | null, FurnishedArea & { devices: Device[] }>();
-  for (const area of rooms) byId.set(area.id, { area, floor: floorById.get(area.floorId) ?? null, devices: [] });
-  for (const area of zones) byId.set(area.id, { area, floor: null, devices: [] });
-  for (const device of devices) byId.get(areaIdOf(device))?.devices.push(device);
-  return [...byId.values()].sort(
+  const devicesByArea = groupBy(devices, areaIdOf);
+  const furnished = [...rooms, ...zones].map((area) => ({
+    area,
+    floor: ('floorId' in area && floorById.get(area.floorId)) || null,
+    devices: devicesByArea.get(area.id) ?? [],
+  }));
+  return furnished.sort(
     (a, b) =>
       storey(a.floor) - storey(b.floor) || b.devices.length - a.devices.length || byName(a.area.name, b.area.name),
   );

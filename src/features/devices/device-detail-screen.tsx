@@ -31,7 +31,7 @@ function StatusAndControls(described: Described): ReactElement {
   const readings = knownReadings(device, live.values).filter(({ name }) => name !== shownAbove);
   return (
     <>
-      <Card className="gap-4 rounded-3xl">
+      <Card className="gap-4">
         <DeviceHeading described={described} title={typeName(device)} />
         <ReachNotice deviceId={device.id} status={live.status} />
         <DeviceControls device={device} live={live} except={hasDial(device) ? 'targetTemperature' : undefined} />

@@ -135,7 +135,7 @@ function HardwareRows({ device }: { device: Device }): ReactElement {
           icon={drivers.find(({ id }) => id === connection.driverId)?.icon}
           tint="tintMower"
           label={t('devices.edit.connection')}
-          value={connection.name}
+          detail={connection.name}
           onPress={() => navigation.navigate('Connections')}
         />
       )}

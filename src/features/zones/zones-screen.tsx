@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
+import { groupBy } from '@/domain/group-by';
 import { useAppNavigation } from '@/lib/navigation';
 
 import { AreaCard } from './area-card';
@@ -19,10 +20,10 @@ export function ZonesScreen(): ReactElement {
   const areas = useAreas();
   const sections = useMemo(
     () =>
-      [...new Set(areas.map(({ floor }) => floor))].map((floor) => ({
+      [...groupBy(areas, ({ floor }) => floor)].map(([floor, items]) => ({
         key: floor?.id ?? 'outdoors',
         title: floor?.name ?? t('devices.zones.outdoors'),
-        items: areas.filter((each) => each.floor === floor),
+        items,
       })),
     [areas, t],
   );

@@ -34,7 +34,6 @@ import {
   mdiWindowClosedVariant,
   mdiWindowOpenVariant,
   mdiWindowShutter,
-  mdiWindowShutterOpen,
 } from '@mdi/js';
 
 import { rankedReadings } from '@/domain/devices/condition';
@@ -50,7 +49,7 @@ type Classified = Pick<Device, 'kind'> & Partial<Pick<Device, 'capabilities' | '
 const KINDS: Record<DeviceKind | 'generic', KindLook> = {
   light: { icon: mdiLightbulb, tint: 'tintLight' },
   thermostat: { icon: mdiThermostat, tint: 'tintThermostat' },
-  shutter: { icon: mdiWindowShutter, activeIcon: mdiWindowShutterOpen, tint: 'tintShutter' },
+  shutter: { icon: mdiWindowShutter, tint: 'tintShutter' },
   plug: { icon: mdiPowerPlug, tint: 'tintPlug' },
   sensor: { icon: mdiAccessPoint, tint: 'tintSensor' },
   camera: { icon: mdiCctv, tint: 'tintCamera' },

@@ -55,7 +55,7 @@ export function DevicePicture({ described, children }: { described: Described; c
   return (
     <View
       testID="device-picture"
-      className="overflow-hidden rounded-3xl"
+      className="overflow-hidden rounded-3xl bg-page"
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
     >

@@ -49,17 +49,18 @@ export function LampScene({ live, active, paint, colors }: SceneProps): ReactEle
       <RoundedRect x={30} y={84} width={44} height={56} r={4} color={paint.body} />
       <Rect x={35} y={89} width={34} height={46} color={paint.sky} />
       <Path path="M35 135 V124 L46 110 L55 122 L60 117 L69 127 V135 Z" color={paint.leafLight} />
-      <Sofa paint={paint} colors={colors} />
-      <PottedPlant x={308} y={210} paint={paint} />
-      <Rect x={0} y={0} {...STAGE} color={paint.dusk} opacity={gloom} />
       <Group opacity={level}>
+        <Glow x={180} y={130} r={220} color={paint.body} strength={0.9} />
         <Glow x={180} y={84} r={170} color={light} strength={0.42} />
         <Group origin={{ x: 180, y: 0 }} transform={spread}>
           <Path path="M142 76 H218 L312 214 Q180 240 48 214 Z">
-            <Fade from={76} to={228} colors={[withAlpha(light, 0.75), withAlpha(light, 0.24), withAlpha(light, 0.1)]} />
+            <Fade from={76} to={228} colors={[withAlpha(light, 0.75), withAlpha(light, 0.3), withAlpha(light, 0.18)]} />
           </Path>
         </Group>
       </Group>
+      <Sofa paint={paint} colors={colors} />
+      <PottedPlant x={308} y={210} paint={paint} />
+      <Rect x={0} y={0} {...STAGE} color={paint.dusk} opacity={gloom} />
       <Circle cx={180} cy={76} r={13} color={active ? colors.white : paint.bodyShade} />
       <Stroke path="M180 0 V36" color={paint.metalLight} strokeWidth={2.5} />
       <RoundedRect x={172} y={28} width={16} height={14} r={4} color={paint.wood} />

@@ -59,7 +59,8 @@ export function ThermostatDial({ device, live, active, summary }: Described): Re
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View {...spoken} testID="device-picture" collapsable={false} style={styles.dial}>
           <Canvas style={styles.canvas}>
-            {active && <Glow x={DIAL.size / 2} y={DIAL.size / 2} r={108} color={gradient[1]} strength={0.22} />}
+            <Circle c={dialPoint(0, 0)} r={90} color={colors.card} />
+            {active && <Glow x={DIAL.size / 2} y={DIAL.size / 2} r={90} color={gradient[0]} strength={0.2} />}
             <Stroke path={TICKS} color={withAlpha(colors.ink, 0.22)} strokeWidth={1.5} />
             <Stroke path={RING} color={withAlpha(colors.ink, 0.09)} strokeWidth={DIAL.thickness} />
             {isOnline && temperature !== undefined && (
@@ -88,7 +89,7 @@ export function ThermostatDial({ device, live, active, summary }: Described): Re
               </>
             )}
           </Canvas>
-          <View className="pointer-events-none absolute inset-x-16 top-10 bottom-0 items-center justify-center">
+          <View className="pointer-events-none absolute inset-x-[72px] top-10 bottom-0 items-center justify-center">
             <Text
               variant="control"
               maxFontSizeMultiplier={1.2}
@@ -96,7 +97,7 @@ export function ThermostatDial({ device, live, active, summary }: Described): Re
             >
               {isOnline ? climateGoal(live.values) : summary}
             </Text>
-            <Text variant="display" maxFontSizeMultiplier={1} className="text-[54px] leading-[62px] tabular-nums">
+            <Text variant="display" maxFontSizeMultiplier={1} className="text-[50px] leading-[56px] tabular-nums">
               {shown === undefined ? '–' : degrees(shown)}
             </Text>
             <Text variant="caption" maxFontSizeMultiplier={1.2} className="min-h-[18px] text-[14px]">
