@@ -50,7 +50,7 @@ export const DeviceCard = memo(function DeviceCard({ deviceId, onPress }: Device
   const { device, live, look, summary } = described;
   const power = switchControl(device);
   return (
-    <DeviceSurface description={described} className="grow">
+    <DeviceSurface testID="device-card" description={described} className="grow">
       <Touchable
         label={`${device.name}, ${summary}`}
         onPress={() => onPress(deviceId)}

@@ -8,15 +8,16 @@ import { useColors } from '@/lib/theme/use-theme';
 
 import type { DeviceDescription } from './kinds';
 
-type DeviceSurfaceProps = ViewProps & { description: DeviceDescription };
+type DeviceSurfaceProps = Pick<ViewProps, 'className' | 'children' | 'testID'> & { description: DeviceDescription };
 
 /** The ground of a card or favorite: washed in the tint while active, and dashed while out of reach. */
-export function DeviceSurface({ description, className, children }: DeviceSurfaceProps): ReactElement {
+export function DeviceSurface({ description, className, children, testID }: DeviceSurfaceProps): ReactElement {
   const { look, active, tint } = description;
   const colors = useColors();
   const isAway = look === 'offline' || look === 'unlinked';
   return (
     <View
+      testID={testID}
       className={twMerge('overflow-hidden rounded-2xl border', isAway ? 'bg-page' : 'bg-card', className)}
       style={{
         borderStyle: isAway ? 'dashed' : 'solid',
