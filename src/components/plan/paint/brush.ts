@@ -1,0 +1,92 @@
+import type { Point } from '@domaplan/records';
+import {
+  BlendMode,
+  type SkCanvas,
+  Skia,
+  type SkPaint,
+  type SkPicture,
+  type SkShader,
+  TileMode,
+  VertexMode,
+} from '@shopify/react-native-skia';
+
+import { bandAlong, type Line } from '@/domain/plan/band';
+import type { Ring } from '@/domain/plan/scene';
+import { withAlpha } from '@/lib/theme/palette';
+
+import { release } from './release';
+
+const EVERYWHERE = { x: -1e7, y: -1e7, width: 2e7, height: 2e7 };
+const EDGES: [Point, Point] = [
+  { x: -1, y: 0 },
+  { x: 1, y: 0 },
+];
+
+export function record(draw: (canvas: SkCanvas) => void): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording(EVERYWHERE));
+  const picture = recorder.finishRecordingAsPicture();
+  release(recorder);
+  return picture;
+}
+
+const inks = new Map<string, SkPaint>();
+
+/** A plain paint in a colour of the palette. It is shared: do not change it. */
+export function ink(color: string): SkPaint {
+  const known = inks.get(color);
+  if (known) return known;
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  inks.set(color, paint);
+  return paint;
+}
+
+/**
+ * Draws with a colour, or with a shader that it then frees. Edges are not smoothed, since Skia smooths a concave
+ * shape on the CPU in every frame; a band along the edge covers them.
+ */
+export function withPaint(fill: string | SkShader, draw: (paint: SkPaint) => void): void {
+  const paint = Skia.Paint();
+  paint.setAntiAlias(false);
+  if (typeof fill === 'string') paint.setColor(Skia.Color(fill));
+  else paint.setShader(fill);
+  draw(paint);
+  release(paint);
+  if (typeof fill !== 'string') release(fill);
+}
+
+export function fillRings(canvas: SkCanvas, rings: readonly Ring[], fill: string | SkShader): void {
+  withPaint(fill, (paint) => {
+    for (const ring of rings.filter(({ length }) => length > 2)) {
+      const path = Skia.Path.Polygon([...ring], true);
+      canvas.drawPath(path, paint);
+      release(path);
+    }
+  });
+}
+
+/** The colour at the origin, fading from `solid` to nothing at a distance of 1. */
+export function fadeOut(color: string, solid: number): SkShader {
+  const opacity = Skia.Color(color)[3] ?? 1;
+  const colors = [1, 1, 0.36, 0].map((share) => Skia.Color(withAlpha(color, opacity * share)));
+  return Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 1, colors, [0, solid, (1 + solid) / 2, 1], TileMode.Clamp);
+}
+
+/** `blur` is the width of the soft edge: a pixel for a crisp line, or nearly all of it for a shadow. */
+type BandStyle = { color: string; width: number; blur: number };
+
+export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, width, blur }: BandStyle): void {
+  const strip = bandAlong(lines, width + blur);
+  if (strip.length === 0) return;
+  const across = strip.map((_, at) => EDGES[at % 2 === 0 ? 0 : 1]);
+  const vertices = Skia.MakeVertices(VertexMode.TriangleStrip, strip, across);
+  const solid = Math.max(0.01, (width - blur) / (width + blur));
+  withPaint(fadeOut(color, solid), (paint) => canvas.drawVertices(vertices, BlendMode.Modulate, paint));
+  release(vertices);
+}
+
+export function around(rings: readonly Ring[]): Line[] {
+  return rings.map((points) => ({ points, isClosed: true }));
+}

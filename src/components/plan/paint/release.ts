@@ -1,0 +1,6 @@
+export type Disposable = { dispose(): void };
+
+/** On a phone the garbage collector frees Skia's objects, and the other thread may still be drawing this one. */
+export function release(_object: Disposable): void {
+  'worklet';
+}

@@ -1,0 +1,121 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { SkPicture } from '@shopify/react-native-skia';
+import { useCallback, useEffect, useState } from 'react';
+import { type SharedValue, useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { kindOf } from '@/components/devices/kinds';
+import { type Frame, frameFor } from '@/domain/plan/frame';
+import { occupanciesOf } from '@/domain/plan/markers';
+import type { PlanScene } from '@/domain/plan/scene';
+import { useLanguage } from '@/lib/i18n';
+import { PLAN_COLORS } from '@/lib/theme/plan-colors';
+import { useScheme } from '@/lib/theme/use-theme';
+import { useHome } from '@/stores/hooks';
+
+import type { Lettering } from './lettering';
+import { record } from './paint/brush';
+import { createPainter, type Drawing, recordAtScale } from './paint/painter';
+import { release } from './paint/release';
+import { effectsReader } from './read-effects';
+import { type Marks, marksReader } from './read-marks';
+import type { PlanCamera } from './use-plan-camera';
+
+export type PlanContent = {
+  camera: PlanCamera;
+  scene: PlanScene;
+  /** For the editor: a grid and the floor below, no glow or values, and markers that never merge. */
+  drafting?: boolean;
+  /** Shows only the markers of this kind. */
+  onlyKind?: string;
+  /** The device, room or zone that stands out. */
+  chosenId?: string;
+};
+
+/** Tells the JavaScript thread of each new frame, and of no other move of the camera. */
+function useFrames({ view, size }: PlanCamera): StoreApi<Frame | null> {
+  const [frames] = useState(() => createStore<Frame | null>(() => null));
+  const announce = useCallback((frame: Frame) => frames.setState(frame, true), [frames]);
+  const current = useSharedValue<Frame | null>(null);
+  useAnimatedReaction(
+    () => ({ camera: view.get(), canvas: size.get() }),
+    ({ camera, canvas }) => {
+      const known = current.get();
+      const frame = frameFor(camera, canvas, known);
+      if (frame === known || canvas.width === 0) return;
+      current.set(frame);
+      scheduleOnRN(announce, frame);
+    },
+  );
+  return frames;
+}
+
+/** The live plan. A device's change or a move of the camera reaches it without React, and at rest it does nothing. */
+export function usePlanPicture(
+  { camera, scene, drafting = false, onlyKind, chosenId }: PlanContent,
+  lettering: Lettering,
+  shown: StoreApi<Marks | null>,
+): SharedValue<SkPicture> {
+  const { states } = useHome();
+  const colors = PLAN_COLORS[useScheme()];
+  const language = useLanguage();
+  const isFocused = useIsFocused();
+  const frames = useFrames(camera);
+  const drawing = useSharedValue<Drawing | null>(null);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const source = { scene, drafting, occupancies: occupanciesOf(scene), liveOf: states.get };
+    const isMarked =
+      onlyKind === undefined ? undefined : (device: { kind: string }) => kindOf(device).kind === onlyKind;
+    const effects = effectsReader(source);
+    const painter = createPainter({ scene, colors, drafting }, lettering, chosenId);
+    let framed: { scale: number; readMarks: () => Marks } | undefined;
+    let waiting: number | undefined;
+
+    function paint(): void {
+      if (!framed) return;
+      const marks = framed.readMarks();
+      const next = painter.paint(framed.scale, effects.read(), marks);
+      if (next) drawing.set(next);
+      shown.setState(marks, true);
+    }
+    function enter(frame: Frame | null): void {
+      if (frame)
+        framed = { scale: frame.scale, readMarks: marksReader({ ...source, isMarked }, frame, lettering.measure) };
+      paint();
+    }
+    function paintChanges(): void {
+      waiting = undefined;
+      paint();
+    }
+
+    enter(frames.getState());
+    const stopFraming = frames.subscribe(enter);
+    const stopWatching = states.subscribeAll((deviceId) => {
+      if (effects.touch(deviceId)) waiting ??= requestAnimationFrame(paintChanges);
+    });
+    return () => {
+      stopFraming();
+      stopWatching();
+      if (waiting !== undefined) cancelAnimationFrame(waiting);
+      drawing.set(null);
+      painter.dispose();
+    };
+  }, [isFocused, scene, drafting, onlyKind, chosenId, states, colors, language, lettering, frames, drawing, shown]);
+
+  const { view } = camera;
+  const scale = useDerivedValue(() => view.get().scale);
+  const picture = useSharedValue(useState(() => record(() => undefined))[0]);
+  useAnimatedReaction(
+    () => ({ content: drawing.get(), at: scale.get() }),
+    ({ content, at }) => {
+      if (!content) return;
+      const previous = picture.get();
+      picture.set(recordAtScale(content, at));
+      release(previous);
+    },
+  );
+  return picture;
+}

@@ -1,0 +1,81 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import type { PlanCamera } from '@/components/plan/use-plan-camera';
+import { useShownFloor } from '@/components/plan/use-shown-floor';
+import type { Camera } from '@/domain/plan/camera';
+import { frameAround } from '@/domain/plan/scene';
+import { floorIdOf } from '@/domain/plan/search';
+import { useHome, useHomeView } from '@/stores/hooks';
+
+import { pointsOf, type Selection, stillExists } from './selection';
+
+export type Selecting = {
+  selection: Selection | null;
+  /** False while the selection is only pointed out on the plan. */
+  showsControls: boolean;
+  select: (selection: Selection | null) => void;
+  openDevice: (deviceId: string) => void;
+  /** Changes floor and flies there. */
+  find: (selection: Selection, showsControls: boolean) => void;
+  /** Tells how much of the canvas a sheet covers. */
+  setCovered: (height: number) => void;
+};
+
+type Picked = { selection: Selection; flies: boolean; showsControls: boolean };
+
+/** How much shows around a device that was looked for, and around those of a merged marker. */
+const SURROUNDINGS_METRES = { device: 5, group: 3, area: 3 };
+
+/** What is picked, with a camera that keeps it in view above its sheet and comes back afterwards. */
+export function useSelection(camera: PlanCamera): Selecting {
+  const { view } = useHome().records;
+  const [, showFloor] = useShownFloor();
+  const [picked, setPicked] = useState<Picked | null>(null);
+  const [covered, setCovered] = useState(0);
+  const exists = useHomeView((home) => picked !== null && stillExists(home, picked.selection));
+  const cameFrom = useRef<Camera | null>(null);
+
+  useEffect(() => {
+    if (!picked) {
+      if (cameFrom.current) camera.glideTo(cameFrom.current);
+      cameFrom.current = null;
+      return;
+    }
+    const { selection, flies } = picked;
+    const points = pointsOf(view.getState(), selection);
+    if (!points[0]) return;
+    cameFrom.current = flies || covered === 0 ? null : (cameFrom.current ?? camera.destination());
+    if (flies || selection.type === 'group') {
+      camera.fit(frameAround(points, SURROUNDINGS_METRES[selection.type]), covered);
+    } else {
+      const { minX, minY, maxX, maxY } = frameAround(points);
+      camera.reveal({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }, covered);
+    }
+  }, [picked, covered, camera, view]);
+
+  const pick = useCallback(
+    (next: Picked | null) => {
+      const home = view.getState();
+      const id = next?.selection.id ?? '';
+      const item = home.deviceById.get(id) ?? home.areaById.get(id);
+      const floorId = item && floorIdOf(home, item);
+      if (floorId) showFloor(floorId);
+      if (!next?.showsControls) setCovered(0);
+      setPicked(next);
+    },
+    [view, showFloor],
+  );
+  const select = useCallback(
+    (selection: Selection | null) => pick(selection && { selection, flies: false, showsControls: true }),
+    [pick],
+  );
+
+  return {
+    selection: exists && picked ? picked.selection : null,
+    showsControls: picked?.showsControls ?? false,
+    select,
+    setCovered,
+    openDevice: useCallback((id) => select({ type: 'device', id }), [select]),
+    find: useCallback((selection, showsControls) => pick({ selection, flies: true, showsControls }), [pick]),
+  };
+}
