@@ -32,6 +32,7 @@ const light = {
   markerEdge: '#D9DCE1',
   markerMuted: '#EEF0F2',
   markerShadow: '#0000003D',
+  roomDetail: '#4B525D',
   zoneName: '#39482A',
 };
 
@@ -69,6 +70,7 @@ const dark: PlanColors = {
   markerEdge: '#43454D',
   markerMuted: '#202126',
   markerShadow: '#00000080',
+  roomDetail: '#D0D0D0',
   zoneName: '#BCCBB0',
 };
 
