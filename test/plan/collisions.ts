@@ -8,7 +8,7 @@ const VALUES = { thermostat: '21°', shutter: '60%', energyMonitor: '12,842 W', 
 
 /** A floor as it shows at this many points a metre, with values on most kinds and a climate line in each room. */
 export function laidOut(scene, cameraScale) {
-  const scale = layoutScale(cameraScale);
+  const scale = layoutScale(cameraScale, 1);
   const markers = mergeMarkers(occupanciesOf(scene), scale);
   const values = markers.map(({ members }) => (members.length === 1 ? (VALUES[members[0].kind] ?? null) : null));
   const areas = [...scene.rooms, ...scene.zones];

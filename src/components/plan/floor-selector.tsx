@@ -68,7 +68,9 @@ export function FloorSelector({ floors, value, onChange, alarms = [] }: FloorSel
   const options = [...floors].reverse().map(({ id, name }) => ({
     value: id,
     label: name,
-    ...(alarms.includes(id) ? { icon: mdiAlert, tint: 'danger', detail: t('plan.alarm') } : { icon: mdiLayersOutline }),
+    ...(alarms.includes(id)
+      ? { icon: mdiAlert, tint: 'danger' as const, detail: t('plan.alarm') }
+      : { icon: mdiLayersOutline }),
   }));
   return (
     <>

@@ -28,7 +28,7 @@ type PlanCanvasProps = PlanContent & {
   children?: ReactNode;
 };
 
-const FADE = { x: 0, y: 0, width: 10_000, height: 20 };
+const FADE = { x: 0, y: 0, width: 10_000, height: 22 };
 
 let topFade: SkPicture | undefined;
 

@@ -45,6 +45,7 @@ export type PlanCamera = {
   resize: (size: Size) => void;
   view: SharedValue<Camera>;
   size: SharedValue<Size>;
+  limits: SharedValue<CameraLimits>;
   /** What the platform adds to a pinch's focal point. */
   focalOffset: SharedValue<Point>;
 };
@@ -56,14 +57,16 @@ const GLIDE_SECONDS = 0.75;
 function limitsOf({ bounds, start = bounds, insets = {}, free }: CameraOptions, size: Size): CameraLimits {
   const stage = stageOf(size, insets);
   const wholeFit = fitCamera(bounds, stage).scale;
-  const maxScale = fitCamera(start, stage).scale * ZOOM.in;
-  if (!free) return { plan: bounds, stage, minScale: wholeFit * ZOOM.out, maxScale };
+  const fitScale = fitCamera(start, stage).scale;
+  const maxScale = fitScale * ZOOM.in;
+  if (!free) return { plan: bounds, stage, minScale: wholeFit * ZOOM.out, fitScale, maxScale };
   const { minX, minY, maxX, maxY } = bounds;
   const space = Math.max(maxX - minX, maxY - minY) / 4;
   return {
     plan: { minX: minX - space, minY: minY - space, maxX: maxX + space, maxY: maxY + space },
     stage,
     minScale: wholeFit * FREE_ZOOM.out,
+    fitScale,
     maxScale: Math.max(maxScale, FREE_ZOOM.closest),
   };
 }
@@ -93,6 +96,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
   const camera: PlanCamera = {
     view,
     size,
+    limits,
     glideTo,
     destination,
     focalOffset: makeMutable({ x: 0, y: 0 }),

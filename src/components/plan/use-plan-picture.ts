@@ -34,7 +34,7 @@ export type PlanContent = {
 };
 
 /** Tells the JavaScript thread of each new frame, and of no other move of the camera. */
-function useFrames({ view, size }: PlanCamera): StoreApi<Frame | null> {
+function useFrames({ view, size, limits }: PlanCamera): StoreApi<Frame | null> {
   const [frames] = useState(() => createStore<Frame | null>(() => null));
   const announce = useCallback((frame: Frame) => frames.setState(frame, true), [frames]);
   const current = useSharedValue<Frame | null>(null);
@@ -42,7 +42,7 @@ function useFrames({ view, size }: PlanCamera): StoreApi<Frame | null> {
     () => ({ camera: view.get(), canvas: size.get() }),
     ({ camera, canvas }) => {
       const known = current.get();
-      const frame = frameFor(camera, canvas, known);
+      const frame = frameFor(camera, canvas, limits.get().fitScale, known);
       if (frame === known || canvas.width === 0) return;
       current.set(frame);
       scheduleOnRN(announce, frame);

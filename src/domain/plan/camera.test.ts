@@ -5,7 +5,7 @@ import { frameFor } from './frame';
 
 const SCREEN = { width: 390, height: 844 };
 const plan = { minX: -5, minY: 10, maxX: 30, maxY: 50 };
-const stage = stageOf(SCREEN, { bottom: 100 });
+const stage = stageOf(SCREEN, { left: 3, right: 3, bottom: 100 });
 const fit = fitCamera(plan, stage);
 const limits = { plan, stage, minScale: fit.scale / 2, maxScale: fit.scale * 8 };
 
@@ -44,8 +44,8 @@ test('only a point that a sheet would cover moves the view', () => {
 });
 
 test('a short pan or pinch keeps its layout, and a long one gets another', () => {
-  const frame = frameFor(fit, SCREEN, null);
-  expect(frameFor({ ...fit, x: fit.x + 200, scale: 10.2 }, SCREEN, frame)).toBe(frame);
-  expect(frameFor({ ...fit, x: fit.x + 600 }, SCREEN, frame)).not.toBe(frame);
-  expect(frameFor({ ...fit, scale: 12 }, SCREEN, frame)).not.toBe(frame);
+  const frame = frameFor(fit, SCREEN, 10, null);
+  expect(frameFor({ ...fit, x: fit.x + 200, scale: 10.2 }, SCREEN, 10, frame)).toBe(frame);
+  expect(frameFor({ ...fit, x: fit.x + 600 }, SCREEN, 10, frame)).not.toBe(frame);
+  expect(frameFor({ ...fit, scale: 12 }, SCREEN, 10, frame)).not.toBe(frame);
 });

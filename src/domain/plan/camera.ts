@@ -10,10 +10,10 @@ export type Camera = { x: number; y: number; scale: number };
 export type Insets = { top?: number; right?: number; bottom?: number; left?: number };
 
 /** What keeps the plan from being lost: it must stay near the middle of the `stage`, which is in screen points. */
-export type CameraLimits = { plan: Bounds; stage: Bounds; minScale: number; maxScale: number };
+export type CameraLimits = { plan: Bounds; stage: Bounds; minScale: number; fitScale: number; maxScale: number };
 
 /** Leaves room for a marker that sits on an outer wall. */
-const MARGIN = 20;
+const MARGIN = 17;
 const STEPS_PER_DOUBLING = 8;
 
 export function toScreen(camera: Camera, { x, y }: Point): Point {
@@ -33,11 +33,12 @@ export function clamp(value: number, low: number, high: number): number {
 
 /**
  * The scale that markers and labels are laid out for. It is never above the camera's, and what is clear at one scale
- * stays clear at any larger one, so a layout serves a whole step of a pinch.
+ * stays clear at any larger one, so a layout serves a whole step of a pinch. The steps count from the scale of the fit,
+ * where the plan rests most of the time.
  */
-export function layoutScale(scale: number): number {
+export function layoutScale(scale: number, fitScale: number): number {
   'worklet';
-  return 2 ** (Math.floor(Math.log2(scale) * STEPS_PER_DOUBLING) / STEPS_PER_DOUBLING);
+  return fitScale * 2 ** (Math.floor(Math.log2(scale / fitScale) * STEPS_PER_DOUBLING) / STEPS_PER_DOUBLING);
 }
 
 /** The part of the canvas that no bar covers. */

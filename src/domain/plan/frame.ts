@@ -11,9 +11,9 @@ const OVERHANG = 100;
 const RESERVE = 500;
 
 /** The frame for a camera. It is the current one for as long as that serves, so most moves lay nothing out. */
-export function frameFor(camera: Camera, { width, height }: Size, current: Frame | null): Frame {
+export function frameFor(camera: Camera, { width, height }: Size, fitScale: number, current: Frame | null): Frame {
   'worklet';
-  const scale = layoutScale(camera.scale);
+  const scale = layoutScale(camera.scale, fitScale);
   const stillServes =
     current?.scale === scale &&
     boxHolds(current.window, toWorld(camera, { x: -OVERHANG, y: -OVERHANG })) &&

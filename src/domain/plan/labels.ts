@@ -84,8 +84,10 @@ function clearSpot(polygon: Ring, size: Size, obstacles: Obstacles, finestMove: 
   if (spareX <= 0 || spareY <= 0) return undefined;
   const stepX = Math.max(finestMove, spareX / (2 * MOVES.across + 1));
   const stepY = Math.max(finestMove, spareY / (2 * MOVES.down + 1));
-  for (const offset of OFFSETS) {
-    const spot = { x: heart.x + offset.x * stepX, y: heart.y + offset.y * stepY };
+  const onGrid = OFFSETS.map(({ x, y }) => ({ x: heart.x + x * stepX, y: heart.y + y * stepY }));
+  // A gap between two markers may be too narrow for the grid to hit.
+  const snug = obstacles.boxes.map(({ maxY }) => ({ x: heart.x, y: maxY + size.height * 0.501 }));
+  for (const spot of [...onGrid, ...snug]) {
     const box = boxAround(spot, size);
     if (box.minX < bounds.minX || box.maxX > bounds.maxX || box.minY < bounds.minY || box.maxY > bounds.maxY) continue;
     if (obstacles.boxes.some((other) => boxesMeet(box, other))) continue;

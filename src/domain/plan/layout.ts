@@ -26,13 +26,13 @@ export type LayoutRequest = {
   measure: MeasureText;
 };
 
-type Taken = Bounds & { marker?: Marker };
+type Taken = Bounds & { marker?: Marker; tag?: ValueTag };
 
 const TAG_PADDING = 7;
 /** A tag tucks this far under its marker's edge. */
 const TUCK = 3;
 
-function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: LayoutRequest): ValueTag[] {
+function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: LayoutRequest): void {
   const { scale, measure } = request;
   const width = measure(text, 'value') + 2 * TAG_PADDING;
   const { height } = TYPE.value;
@@ -53,10 +53,9 @@ function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: La
       maxY: marker.y + Math.max(0, offset.y + height / 2) / scale,
     };
     if (taken.search(box).some((other) => other.marker !== marker)) continue;
-    taken.insert(box);
-    return [{ marker, text, offset, width, height }];
+    taken.insert({ ...box, tag: { marker, text, offset, width, height } });
+    return;
   }
-  return [];
 }
 
 /** What is drawn on top of an area: smaller ones of its sort and, for a zone, the buildings. */
@@ -80,22 +79,34 @@ export function layOut(request: LayoutRequest): PlanLayout {
   const side = (2 * MARKER_RADIUS) / scale;
   const disc = { width: side, height: side };
   const taken = new RBush<Taken>().load(markers.map((marker) => ({ ...boxAround(marker, disc), marker })));
-  const tags = markers.flatMap((marker, at) => {
+  markers.forEach((marker, at) => {
     const value = values[at];
-    return value ? placeTag(marker, value, taken, request) : [];
+    if (value) placeTag(marker, value, taken, request);
   });
 
   const crowns = crownsOf(scene);
   const labels = areas.flatMap((area, at) => {
     if (area.name === '') return [];
     const { bounds } = surveyOf(area.polygon);
-    const boxes = taken.search(bounds);
-    if ('type' in area) boxes.push(...crowns.filter((crown) => boxesMeet(crown, bounds)));
+    const near = taken.search(bounds);
+    const rings = coversOf(area, scene);
     const words = { name: area.name, detail: details[at] ?? null };
-    const wordings = wordingsOf(words, (bounds.maxX - bounds.minX) * scale, measure);
-    const label = placeLabel(area, wordings, { boxes, rings: coversOf(area, scene) }, scale);
-    if (label) taken.insert(boxAround(label, { width: label.width / scale, height: label.height / scale }));
-    return label ?? [];
+    const clearOf = (boxes: Bounds[], said = words): Label | null =>
+      placeLabel(area, wordingsOf(said, (bounds.maxX - bounds.minX) * scale, measure), { boxes, rings }, scale);
+
+    const fixed = near.filter(({ tag }) => !tag);
+    // A room's name matters more than a value, which moves aside for it or else gives way.
+    const label =
+      'type' in area
+        ? clearOf([...near, ...crowns.filter((crown) => boxesMeet(crown, bounds))])
+        : (clearOf(near) ?? (fixed.length < near.length ? clearOf(fixed, { ...words, detail: null }) : null));
+    if (!label) return [];
+    const box = boxAround(label, { width: label.width / scale, height: label.height / scale });
+    taken.insert(box);
+    for (const other of near) {
+      if (other.tag && boxesMeet(box, other)) placeTag(other.tag.marker, other.tag.text, taken.remove(other), request);
+    }
+    return label;
   });
-  return { tags, labels };
+  return { tags: taken.all().flatMap(({ tag }) => tag ?? []), labels };
 }

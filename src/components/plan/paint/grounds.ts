@@ -49,7 +49,7 @@ function drawZone(canvas: SkCanvas, { type, polygon }: Zone, { colors, scale }: 
   const edge = around([polygon]);
   fillRings(canvas, [polygon], textureShader(texture, scale));
   if (type === 'pool') {
-    drawBand(canvas, edge, { color: colors.poolDepth, width: 0.7, blur: 0.5 });
+    drawBand(canvas, edge, { color: colors.poolDepth, width: 0.55, blur: 0.3 });
     drawBand(canvas, edge, line(colors.poolEdge, 0.4, [2, 16], scale));
   } else {
     drawBand(canvas, edge, line(colors[`${type}Edge`], 0.06, [1, 2.5], scale));

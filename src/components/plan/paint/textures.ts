@@ -71,9 +71,9 @@ const PATTERNS = {
   spray: `
     float r = length(q);
     float ring = clamp(floor(r / 0.19 + 0.5), 3.0, 5.0);
-    float pitch = 6.2832 / (ring * 6.0);
-    float2 drop = float2(offGrid(atan(q.y, q.x), pitch) * r, (r - ring * 0.19) * 0.6);
-    return tinted(base, max(0.2 * inside(0.86 - r), inside(1.1 * px - length(drop))));`,
+    float pitch = 6.2832 / (ring * 5.0);
+    float2 drop = float2(offGrid(atan(q.y, q.x), pitch) * r, (r - ring * 0.19) * 0.75);
+    return tinted(base, max(0.2 * inside(0.86 - r), 0.9 * inside(0.95 * px - length(drop))));`,
   // In grid steps.
   grid: `
     return tinted(base, inside(0.9 * px - length(float2(offGrid(q.x, 1.0), offGrid(q.y, 1.0)))));`,
