@@ -5,6 +5,11 @@ require('@expo/env').loadProjectEnv(__dirname, { silent: true, mode: process.env
 
 const { releaseSettings } = require('./adapters/release-settings');
 
+const ANDROID_ONLY = { platforms: { ios: null } };
+
 module.exports = {
-  dependencies: releaseSettings.carPlay ? {} : { '@iternio/react-native-auto-play': { platforms: { ios: null } } },
+  dependencies: {
+    'react-native-nitro-google-signin': ANDROID_ONLY,
+    '@iternio/react-native-auto-play': releaseSettings.carPlay ? {} : ANDROID_ONLY,
+  },
 };

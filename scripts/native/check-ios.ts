@@ -60,6 +60,7 @@ export function checkIos({ read, linkedPackages }: Project, settings: ReleaseSet
     'UIWindowSceneSessionRoleApplication',
     ...when(carPlay, 'CPTemplateApplicationSceneSessionRoleApplication'),
   ]);
+  check('iOS leaves Google sign-in out', 'react-native-nitro-google-signin' in linked, false);
   check('iOS links the car library only with CarPlay', '@iternio/react-native-auto-play' in linked, carPlay);
   check(
     'iOS links HomeKit only with Apple Home',
