@@ -3,11 +3,15 @@ import { createWidget } from 'expo-widgets';
 import { AGE_STEPS } from '@/domain/widgets/age';
 import type { WidgetSize } from '@/domain/widgets/layout';
 import type { WidgetPress } from '@/domain/widgets/links';
+import { DRIVER_TIMEOUT_MS } from '@/services/driver-failure';
 import type { WidgetNode, WidgetSource } from '@/services/home-widgets';
 
 import { iosLayout, type IosNode, type IosWidgetProps } from './ios-layout';
 import { keepDrawn } from './keep-drawn';
 import { IOS_WIDGET } from './names';
+
+/** Now, when any command that is under way has ended, and at each step of age. */
+const MOMENTS_MS = [0, DRIVER_TIMEOUT_MS, ...AGE_STEPS.map(({ ms }) => ms)];
 
 /** The app cannot run when a state grows old, so each later look is drawn now and handed over as a timeline. */
 function timelineOf(source: WidgetSource): { date: Date; props: IosWidgetProps }[] {
@@ -20,7 +24,7 @@ function timelineOf(source: WidgetSource): { date: Date; props: IosWidgetProps }
     return link;
   }
 
-  return [0, ...AGE_STEPS.map(({ ms }) => ms)].map((laterMs) => {
+  return MOMENTS_MS.map((laterMs) => {
     const pictures: string[] = [];
 
     function convert(node: WidgetNode): IosNode {

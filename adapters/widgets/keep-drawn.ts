@@ -4,7 +4,6 @@ import type { WidgetSource } from '@/services/home-widgets';
 
 /** The home screen is hidden while the app is in front, so changes wait for the moment that it leaves. */
 export function keepDrawn(source: WidgetSource, draw: () => void): void {
-  draw();
   source.onChange(() => AppState.currentState !== 'active' && draw());
   AppState.addEventListener('change', (state) => state !== 'active' && draw());
 }

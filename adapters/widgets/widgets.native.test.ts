@@ -48,7 +48,7 @@ const only = (platform) => (Platform.OS === platform ? describe : () => undefine
 let session;
 let home;
 
-/** The app's code, loaded with no screen some time after it last heard from its devices. */
+/** An app that has heard from its devices, left the screen and gone to sleep. */
 async function launch() {
   jest.useFakeTimers();
   AppState.currentState = 'background';
@@ -72,6 +72,8 @@ async function launch() {
   const widgets = jest.requireActual('.').createHomeWidgets();
   widgets.start(createWidgetFeed(session));
   await jest.advanceTimersByTimeAsync(1_000);
+  AppState.addEventListener.mock.lastCall[1]('background');
+  await jest.advanceTimersByTimeAsync(0);
   return widgets;
 }
 
@@ -166,8 +168,8 @@ only('ios')('on iOS', () => {
   test('the timeline ages the states by itself, and holds only what UserDefaults can', async () => {
     await launch();
     const ages = mockIos.timeline.map(({ props }) => render(props).find((node) => /ago$/.test(node)));
-    expect(ages.slice(0, 3)).toEqual([undefined, 'Over 15 min ago', 'Over 1 h ago']);
-    expect(mockIos.timeline[2].timestamp - mockIos.timeline[0].timestamp).toBe(3_600_000);
+    expect(ages.slice(0, 4)).toEqual([undefined, undefined, 'Over 15 min ago', 'Over 1 h ago']);
+    expect(mockIos.timeline[3].timestamp - mockIos.timeline[0].timestamp).toBe(3_600_000);
     const values = flatten(mockIos.timeline[0], (value) =>
       value && typeof value === 'object' ? Object.values(value) : [],
     );

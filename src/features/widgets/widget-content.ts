@@ -4,7 +4,6 @@ import { describeDevice, type DeviceDescription } from '@/components/devices/kin
 import type { LiveDevice } from '@/domain/devices/live-device';
 import { MAX_WIDGET_ITEMS } from '@/domain/widgets/layout';
 import { mainAction, type QuickAction, quickActions } from '@/domain/widgets/quick-actions';
-import { i18n } from '@/lib/i18n';
 import type { Home } from '@/stores/home';
 
 /** One control of one device, as a widget or the car shows it. */
@@ -12,6 +11,7 @@ export type Tile = Pick<DeviceDescription, 'icon' | 'tint' | 'active' | 'summary
   device: Device;
   control: string;
   status: LiveDevice['status'];
+  isSending: boolean;
   actions: QuickAction[];
   main: QuickAction | undefined;
   /** When the state was last known to be true. Null while it is live. */
@@ -26,7 +26,11 @@ export function tilesOf({ records, states }: Home, shortcuts: readonly Shortcut[
     const device = records.view.getState().deviceById.get(deviceId);
     if (!device) return [];
     const live = states.get(deviceId);
-    const { icon, tint, active, summary } = describeDevice(device, { ...live, values: live.reported, pending: [] });
+    // A copy of the device, so that the description that screens share stays cached.
+    const { icon, tint, active, summary } = describeDevice(
+      { ...device },
+      { ...live, values: live.reported, pending: [] },
+    );
     const actions = quickActions(device, control, live.reported);
     return {
       device,
@@ -36,7 +40,8 @@ export function tilesOf({ records, states }: Home, shortcuts: readonly Shortcut[
       active,
       actions,
       status: live.status,
-      summary: live.pending.length > 0 ? i18n.t('widgets.sending') : summary,
+      summary,
+      isSending: live.pending.length > 0,
       main: mainAction(actions, live.reported),
       knownAt: live.fresh ? null : live.updatedAt,
     };

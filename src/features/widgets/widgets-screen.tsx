@@ -99,6 +99,7 @@ export function WidgetsScreen(): ReactElement {
       </ScreenScroll>
       <Sheet visible={isPicking} title={t('widgets.add')} onClose={() => setIsPicking(false)}>
         <ControlPicker />
+        <Button label={t('common.done')} onPress={() => setIsPicking(false)} />
       </Sheet>
     </Screen>
   );

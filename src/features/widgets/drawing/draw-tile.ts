@@ -85,7 +85,8 @@ function actionTarget(tile: Tile, action: QuickAction): Target {
 
 /** A tile in the manner of a device's card. A `wide` one has the row to itself, and room for buttons. */
 export function drawTile(tile: Tile, wide: boolean, colors: Palette, laterMs: number): WidgetBox {
-  const { device, status, summary, actions, main } = tile;
+  const { device, status, actions, main } = tile;
+  const summary = tile.isSending && laterMs === 0 ? i18n.t('widgets.sending') : tile.summary;
   const age = ageOf(tile, laterMs);
   const { fill, ink } = badgeColors(tile, colors);
   const description: WidgetNode[] = [
