@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { after, before, describe, it } from 'node:test';
 
 import { openDatabase } from '../src/postgres/database.ts';
@@ -18,8 +19,8 @@ function client(token) {
   return {
     seen,
     put: async ({ url }, record) => {
-      const request = { method: 'PUT', headers, body: JSON.stringify(record) };
-      const response = await fetch(`${url}/records/${record.type}/${record.id}`, request);
+      const options = { method: 'PUT', headers, body: JSON.stringify(record) };
+      const response = await fetch(`${url}/records/${record.type}/${record.id}`, options);
       await response.text();
       return response.status;
     },
@@ -114,6 +115,23 @@ describe('PostgreSQL', { skip }, () => {
     await blocker.query('commit');
     blocker.release();
     assert.deepEqual([await writing, await exit], [200, [0, null]]);
+  });
+
+  it('goes on taking large backups after uploads were abandoned halfway', async () => {
+    const url = `${servers[0].url}/backups`;
+    const token = await deployment.renewalToken(servers[0], 'patchy');
+    const body = JSON.stringify({ id: 'large', payload: { text: 'x'.repeat(500_000) } });
+    const upload = {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    };
+    await inParallel(6, async (at) => {
+      const abandoned = request(url, upload).on('error', () => undefined);
+      await new Promise((sent) => abandoned.write(body.slice(0, 200_000), sent));
+      if (at % 2) await fetch(url, { headers: upload.headers });
+      abandoned.destroy();
+    });
+    assert.equal((await fetch(url, { ...upload, body, signal: AbortSignal.timeout(60_000) })).status, 201);
   });
 
   it('outlives the loss of its database connections', async (t) => {

@@ -2,7 +2,7 @@ import { finished } from 'node:stream';
 
 import type { FastifyReply } from 'fastify';
 
-/** Lets a few requests through at once. Each keeps its place until its reply has ended, and the rest wait in order. */
+/** Lets a few requests through at once, and only one of each account. Each keeps its place until its reply has ended. */
 export function createTurnstile(places: number): (reply: FastifyReply) => Promise<void> {
   const inside = new Set<FastifyReply>();
   const waiting = new Map<FastifyReply, () => void>();
@@ -10,6 +10,7 @@ export function createTurnstile(places: number): (reply: FastifyReply) => Promis
   function admit(): void {
     for (const [reply, enter] of waiting) {
       if (inside.size >= places) return;
+      if ([...inside].some(({ request }) => request.account.id === reply.request.account.id)) continue;
       waiting.delete(reply);
       inside.add(reply);
       enter();

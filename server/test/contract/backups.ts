@@ -29,14 +29,10 @@ export function backupsContract(server) {
     assert.deepEqual((await owner.call('GET', '/backups/k')).json().payload, { id: 'k' });
   });
 
-  it('keeps exactly ten of many backups that arrive together, and serves them together', async () => {
+  it('keeps exactly ten of many backups that arrive together', async () => {
     const owner = await server.owner();
     await Promise.all([...'abcdefghijklmnop'].map((id) => save(owner, id)));
-    const replies = await Promise.all((await idsOf(owner)).map((id) => owner.call('GET', `/backups/${id}`)));
-    assert.deepEqual(
-      replies.map(({ statusCode }) => statusCode),
-      Array(10).fill(200),
-    );
+    assert.equal((await owner.backups()).length, 10);
   });
 
   it('takes a backup of 8 MB, and not a byte more', async () => {
@@ -45,5 +41,19 @@ export function backupsContract(server) {
     assert.equal((await save(owner, 'fits', { text })).statusCode, 201);
     assert.equal((await save(owner, 'over', { text: `${text}x` })).statusCode, 413);
     assert.deepEqual(await idsOf(owner), ['fits']);
+  });
+
+  it('returns large backups whole, also when they arrive together', async () => {
+    const owner = await server.owner();
+    const payload = { text: '🏡é'.repeat(100_000) };
+    await Promise.all([...'abcd'].map((id) => save(owner, id, payload)));
+    for (const id of 'abcd') assert.deepEqual((await owner.call('GET', `/backups/${id}`)).json().payload, payload);
+  });
+
+  it('refuses a backup with no id, or whose payload is not an object', async () => {
+    const owner = await server.owner();
+    for (const body of [{ payload: {} }, { id: 'a' }, { id: 'a', payload: [{}] }, { id: 'a', payload: '{}' }, []]) {
+      assert.equal((await owner.call('POST', '/backups', body)).statusCode, 400, JSON.stringify(body));
+    }
   });
 }

@@ -33,6 +33,12 @@ const PLACE_LOOKS = {
   phone: { icon: mdiUndoVariant, tint: 'tintShutter' },
 } as const;
 
+/** Names the property only where it is not the one in use. */
+function detailOf({ summary }: BackupEntry, propertyName: string | undefined): string | undefined {
+  if (!summary) return undefined;
+  return summary.name === propertyName ? contentsText(summary) : `${summary.name}\n${contentsText(summary)}`;
+}
+
 function SignedOut({ sync }: { sync: CloudSync }): ReactElement {
   const { t } = useTranslation();
   const isOff = useStore(sync.state, ({ account }) => account === null);
@@ -77,7 +83,7 @@ function NothingListed({ cloud }: { cloud: UseQueryResult<BackupEntry[]> }): Rea
 
 function Backups({ sync }: { sync: CloudSync }): ReactElement {
   const { t } = useTranslation();
-  const hasProperty = useHomeView((view) => view.property !== null);
+  const propertyName = useHomeView((view) => view.property?.name);
   const { cloud, safetyCopies, workingOn, create, restore, remove } = useBackups(sync);
   const [opened, setOpened] = useState<ListedBackup | null>(null);
   const listed = cloud?.isSuccess ? cloud.data : [];
@@ -100,7 +106,7 @@ function Backups({ sync }: { sync: CloudSync }): ReactElement {
         key={entry.id}
         {...PLACE_LOOKS[place]}
         label={momentText(entry.createdAt)}
-        detail={entry.summary ? `${entry.summary.name}\n${contentsText(entry.summary)}` : undefined}
+        detail={detailOf(entry, propertyName)}
         value={sizeText(entry.sizeBytes)}
         trailing={workingOn === entry.id ? <Spinner /> : undefined}
         disabled={workingOn !== null}
@@ -113,7 +119,7 @@ function Backups({ sync }: { sync: CloudSync }): ReactElement {
       title={t('sync.backups.title')}
       subtitle={listed.length > 0 ? t('sync.backups.used', { used: listed.length, limit: LIMITS.backups }) : undefined}
       footer={
-        hasProperty &&
+        propertyName !== undefined &&
         cloud?.isSuccess && (
           <Button
             icon={mdiCloudUploadOutline}

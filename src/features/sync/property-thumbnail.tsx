@@ -2,6 +2,7 @@ import type { Point } from '@domaplan/records';
 import type { ReactElement } from 'react';
 import { Circle, G, Polygon } from 'react-native-svg';
 
+import { boundsOf } from '@/domain/geometry';
 import { groundFloor, type HomeView } from '@/domain/records/home-view';
 import { useColors } from '@/lib/theme/use-theme';
 
@@ -17,9 +18,7 @@ export function PropertyThumbnail({ view, x, y, width, height }: PropertyThumbna
   const colors = useColors();
   const { property, floors, rooms, zones, features } = view;
   if (!property) return null;
-  const corners = [...property.landOutline, ...property.houseOutline];
-  const [xs, ys] = [corners.map((corner) => corner.x), corners.map((corner) => corner.y)];
-  const [minX, minY, maxX, maxY] = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+  const { minX, minY, maxX, maxY } = boundsOf([...property.landOutline, ...property.houseOutline]);
   if (!(maxX > minX && maxY > minY)) return null;
 
   const scale = Math.min(width / (maxX - minX), height / (maxY - minY));

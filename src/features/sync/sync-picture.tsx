@@ -9,7 +9,7 @@ import type { SyncStatus } from '@/stores/sync/status';
 
 import { PropertyThumbnail } from './property-thumbnail';
 
-const LINKS = 'M76 58 V54 Q76 40 90 40 H119 M201 40 H230 Q244 40 244 54 V72';
+const LINKS = 'M57 66 V54 Q57 40 71 40 H117 M203 40 H218 Q232 40 232 54 V82';
 
 /** The owner's plan on a phone and a tablet, joined through the cloud. As everywhere, dashed means out of touch. */
 export const SyncPicture = memo(function SyncPicture({ status }: { status: SyncStatus }): ReactElement {
@@ -21,8 +21,8 @@ export const SyncPicture = memo(function SyncPicture({ status }: { status: SyncS
   const disc = colors[isOff ? 'sunken' : tint];
   const frame = { fill: colors.page, stroke: colors.outerWall, strokeWidth: 2.5 };
   return (
-    <View aria-hidden className="h-[188px] w-full">
-      <Svg width="100%" height="100%" viewBox="0 0 320 188">
+    <View aria-hidden className="h-[196px] w-full">
+      <Svg width="100%" height="100%" viewBox="0 0 320 196">
         <Path
           d={LINKS}
           fill="none"
@@ -35,23 +35,23 @@ export const SyncPicture = memo(function SyncPicture({ status }: { status: SyncS
         <Circle cx={160} cy={40} r={29} fill={disc} />
         <Path d={icon} transform="translate(143.2 23.2) scale(1.4)" fill={colors[isOff ? 'quiet' : 'onAccent']} />
 
-        <Rect x={43} y={65} width={66} height={120} rx={13} {...frame} />
-        <Rect x={67} y={71} width={18} height={5} rx={2.5} fill={colors.outerWall} />
-        <PropertyThumbnail view={view} x={49} y={82} width={54} height={92} />
+        <Rect x={24} y={73} width={66} height={120} rx={13} {...frame} />
+        <Rect x={48} y={79} width={18} height={5} rx={2.5} fill={colors.outerWall} />
+        <PropertyThumbnail view={view} x={30} y={90} width={54} height={92} />
 
-        <Rect x={176} y={79} width={136} height={106} rx={12} {...frame} />
+        <Rect x={164} y={89} width={136} height={104} rx={12} {...frame} />
         {[0, 1, 2, 3].map((row) => (
           <Rect
             key={row}
-            x={186}
-            y={93 + row * 11}
+            x={174}
+            y={103 + row * 11}
             width={24}
             height={5}
             rx={2.5}
             fill={colors[row === 0 ? 'accent' : 'hairline']}
           />
         ))}
-        <PropertyThumbnail view={view} x={218} y={87} width={86} height={90} />
+        <PropertyThumbnail view={view} x={206} y={97} width={86} height={88} />
       </Svg>
     </View>
   );

@@ -13,7 +13,7 @@ import { createExchange, type Exchange } from './exchange';
 import { startSchedule } from './schedule';
 import type { Progress } from './status';
 
-const SYNCED_AT_KEY = 'sync/synced-at';
+export const SYNCED_AT_KEY = 'sync/synced-at';
 
 /** Keeps one home in step with one account, until it is stopped. After that it reports and changes nothing. */
 export type Engine = { exchange: Exchange; syncNow(): Promise<void>; stop(): void };

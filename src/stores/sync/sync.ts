@@ -11,8 +11,7 @@ import type { Services } from '@/services/services';
 import type { Wakefulness } from '../devices/wakefulness';
 import type { Homes } from '../homes';
 import { type Backups, createBackups } from './backups';
-import { type Engine, startEngine } from './engine';
-import type { Exchange } from './exchange';
+import { type Engine, startEngine, SYNCED_AT_KEY } from './engine';
 import { createLogins, type Login } from './login';
 import { type Progress, SYNC_OFF, type SyncState } from './status';
 
@@ -49,17 +48,17 @@ async function askForIdentity({ account, server }: Cloud): Promise<(CloudIdentit
   return identity && { ...identity, api: createSyncApi(server, async () => identity) };
 }
 
+function refuseAsSignedOut(): never {
+  throw new SyncFailure('unauthorized');
+}
+
 function createCloudSync(cloud: Cloud, { services, phoneStorage, homes, ...options }: SyncOptions): CloudSync {
   const state = createStore<SyncState>(() => SYNC_OFF);
   const logins = createLogins(phoneStorage, services.secrets, services.newId);
-  let backups = createBackups(homes.state.getState().owner, exchange);
+  const apiFor = (login: Login): SyncApi => createSyncApi(cloud.server, logins.bearerOf(login));
+  let backups = createBackups(homes.state.getState().owner, refuseAsSignedOut);
   let engine: Engine | null = null;
   let stopWatching: Unsubscribe | undefined;
-
-  function exchange(): Exchange {
-    if (!engine) throw new SyncFailure('unauthorized');
-    return engine.exchange;
-  }
 
   function stop(): void {
     engine?.stop();
@@ -77,12 +76,11 @@ function createCloudSync(cloud: Cloud, { services, phoneStorage, homes, ...optio
   function start(login: Login): void {
     const { id, label } = login;
     const home = homes.state.getState().owner;
-    const api = createSyncApi(cloud.server, logins.bearerOf(login));
     state.setState({ ...SYNC_OFF, account: { id, label } });
-    const started = startEngine({ ...options, activity: services.activity, home, api, onProgress });
+    const started = startEngine({ ...options, activity: services.activity, home, api: apiFor(login), onProgress });
     engine = started;
     // Bound to this engine, so that work begun for one account cannot go on in the next.
-    backups = createBackups(home, () => (engine ? started.exchange : exchange()));
+    backups = createBackups(home, () => (engine === started ? started.exchange : refuseAsSignedOut()));
     stopWatching = cloud.account.onRevoked?.(id, () => {
       onProgress({ isBusy: false, failure: 'unauthorized' });
       void logins.dropToken();
@@ -103,17 +101,18 @@ function createCloudSync(cloud: Cloud, { services, phoneStorage, homes, ...optio
     stop();
     state.setState(SYNC_OFF);
     homes.openAccount(login.id);
+    // The cloud's data may have been deleted since then.
+    homes.state.getState().owner.storage.remove(SYNCED_AT_KEY);
     start(login);
     return true;
   }
 
   async function deleteCloudData(): Promise<boolean> {
-    const { account } = state.getState();
-    const target =
-      account && engine ? { accountId: account.id, api: engine.exchange.api } : await askForIdentity(cloud);
+    const login = logins.saved();
+    const target = login && engine ? { accountId: login.id, api: apiFor(login) } : await askForIdentity(cloud);
     if (!target) return false;
     await target.api.deleteAccount();
-    if (target.accountId === account?.id) await turnOff();
+    if (target.accountId === login?.id) await turnOff();
     homes.releaseAccount(target.accountId);
     return true;
   }
