@@ -38,8 +38,8 @@ export const syncNow = (page) => page.evaluate(() => globalThis.domaplan.session
 export const expectStatus = (page, status) => expect(control(page, 'heading', status)).toBeVisible();
 
 /** Presses a button that shows the system's account sheet, and agrees there. */
-export async function signInWith(page, name) {
-  await button(page, name).last().tap();
+export async function signInWith(page, name, scope = page) {
+  await button(scope, name).tap();
   await button(page, /^Continue as/).tap();
 }
 
