@@ -6,6 +6,7 @@ import { demo } from '../demo';
 import { fingerprintOf } from '../demo/network';
 import { VILLA_ID, villaRecords } from '../demo/villa';
 import { VILLA_DEVICES } from '../demo/villa-devices';
+import { seededRandom } from './seeded-random';
 import { localDriver } from './stand-ins/local-driver';
 
 export type Sample = {
@@ -20,13 +21,6 @@ export type Sample = {
   /** False leaves the devices as they arrive on a second phone. */
   linked?: boolean;
 };
-
-/** A Lehmer generator, so that a seed always gives the same home. */
-export function seededRandom(seed: number): () => number {
-  const MODULUS = 2_147_483_647;
-  let state = (seed * 7919 + 104_729) % MODULUS;
-  return () => (state = (state * 48_271) % MODULUS) / MODULUS;
-}
 
 function scatteredDevices(plan: Change[], count: number, language: Language, seed: number): Change[] {
   const random = seededRandom(seed);

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,18 +10,22 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GAP, TAB_BAR_HEIGHT } from '@/lib/layout';
 import { MOTION } from '@/lib/theme/motion';
+import { withAlpha } from '@/lib/theme/palette';
+import { useColors } from '@/lib/theme/use-theme';
 
 import { SECTION_ICONS, TAB_BAR_SECTIONS } from './sections';
 
 /** A floating capsule, with a lens that slides under the current tab. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { page } = useColors();
   const [tabWidth, setTabWidth] = useState(0);
   const current = TAB_BAR_SECTIONS.findIndex((section) => section === state.routes[state.index]?.name);
   const place = useDerivedValue(() => withTiming(Math.max(0, current), MOTION));
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: place.get() * tabWidth }] }));
   return (
-    <View style={[styles.lane, { bottom: insets.bottom + GAP }]}>
+    <View style={[styles.lane, { paddingBottom: insets.bottom + GAP }]}>
+      <LinearGradient colors={[withAlpha(page, 0), page]} locations={[0.1, 0.85]} style={styles.fade} />
       <View
         className="w-full max-w-[480px] rounded-full border border-hairline bg-raised p-1 shadow-float"
         style={{ height: TAB_BAR_HEIGHT }}
@@ -62,6 +67,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'box-none' },
+  lane: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 16,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   lens: { position: 'absolute', top: 0, bottom: 0 },
 });

@@ -15,6 +15,8 @@ import { GAP, GUTTER } from '@/lib/layout';
 import type { ScreenProps } from '@/lib/navigation';
 import { useSession } from '@/stores/hooks';
 
+import { Showcase } from './showcase';
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { homes } = useSession();
@@ -35,7 +37,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         }}
       >
         <View className={width > height ? 'w-full max-w-[1100px] grow flex-row self-center' : 'grow'}>
-          <View aria-hidden className="min-h-[240px] flex-1"></View>
+          <View aria-hidden className="min-h-[240px] flex-1">
+            <Showcase />
+          </View>
           <View className="w-full max-w-[440px] gap-2.5 self-center px-6">
             <View className="flex-row items-end justify-between">
               <Text variant="heading" className="text-green">
