@@ -51,6 +51,9 @@ async function main(): Promise<void> {
     packages.set(name, { name, licence: license, copyright, text: terms ? texts.indexOf(terms) : null });
   }
   const sorted = [...packages.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  // Some packages name their licence but ship no copy of it.
+  for (const each of sorted)
+    each.text ??= sorted.findLast(({ licence, text }) => licence === each.licence && text !== null)?.text ?? null;
   writeFileSync(NOTICES, `${JSON.stringify({ packages: sorted, texts }, null, 2)}\n`);
 }
 
