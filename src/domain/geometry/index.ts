@@ -1,1 +1,5 @@
-export { type Bounds, boundsOf, containsPoint, labelPoint, polygonArea } from './polygon';
+export * from './bounds';
+export * from './interior';
+export * from './polygon';
+export * from './polygon-problem';
+export * from './vector';

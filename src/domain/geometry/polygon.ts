@@ -1,35 +1,35 @@
 import type { Point } from '@domaplan/records';
-import polylabel from 'polylabel';
 
-export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
+import { distanceToSegment, type Segment } from './vector';
 
-const sides = (ring: readonly Point[]): [Point, Point][] =>
-  ring.map((from, at) => [from, ring[(at + 1) % ring.length] ?? from]);
+/** Edge `n` runs from point `n` to the next. */
+export function edgesOf(points: readonly Point[], closed = true): Segment[] {
+  const edges = points.map((from, at) => ({ from, to: points[(at + 1) % points.length] ?? from }));
+  return closed ? edges : edges.slice(0, -1);
+}
 
-export function boundsOf(points: readonly Point[]): Bounds {
-  const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  for (const { x, y } of points) {
-    bounds.minX = Math.min(bounds.minX, x);
-    bounds.minY = Math.min(bounds.minY, y);
-    bounds.maxX = Math.max(bounds.maxX, x);
-    bounds.maxY = Math.max(bounds.maxY, y);
+/** Positive when the ring runs clockwise on screen. */
+export function signedArea(polygon: readonly Point[]): number {
+  return edgesOf(polygon).reduce((sum, { from, to }) => sum + (from.x - to.x) * (from.y + to.y), 0) / 2;
+}
+
+export function polygonArea(polygon: readonly Point[]): number {
+  return Math.abs(signedArea(polygon));
+}
+
+/** A point on a wall between two rings lies in just one of them. */
+export function containsPoint(polygon: readonly Point[], { x, y }: Point): boolean {
+  let inside = false;
+  let from = polygon.at(-1);
+  for (const to of polygon) {
+    if (from && from.y > y !== to.y > y && x < from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y)) {
+      inside = !inside;
+    }
+    from = to;
   }
-  return bounds;
+  return inside;
 }
 
-export function polygonArea(ring: readonly Point[]): number {
-  return Math.abs(sides(ring).reduce((sum, [a, b]) => sum + a.x * b.y - a.y * b.x, 0)) / 2;
-}
-
-export function containsPoint(ring: readonly Point[], { x, y }: Point): boolean {
-  const crossed = sides(ring).filter(
-    ([a, b]) => a.y > y !== b.y > y && x < a.x + ((b.x - a.x) * (y - a.y)) / (b.y - a.y),
-  );
-  return crossed.length % 2 === 1;
-}
-
-/** The inside point farthest from any wall; a centroid can lie outside. */
-export function labelPoint(ring: readonly Point[]): Point {
-  const [x = 0, y = 0] = polylabel([ring.map((corner) => [corner.x, corner.y])], 0.05);
-  return { x, y };
+export function distanceToEdges(edges: readonly Segment[], point: Point): number {
+  return edges.reduce((least, edge) => Math.min(least, distanceToSegment(edge, point)), Infinity);
 }
