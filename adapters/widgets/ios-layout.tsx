@@ -7,6 +7,7 @@ import {
   foregroundStyle,
   frame,
   lineLimit,
+  multilineTextAlignment,
   padding,
   resizable,
   shapes,
@@ -77,7 +78,11 @@ export function iosLayout(props: IosWidgetProps, environment: WidgetEnvironment)
     }
     if (node.type !== 'text') return drawBox(node, isRoot);
     const face = font({ size: node.size, weight: node.bold ? 'bold' : 'medium' });
-    return <Text modifiers={[face, foregroundStyle(node.color), lineLimit(node.lines)]}>{node.text}</Text>;
+    return (
+      <Text modifiers={[face, foregroundStyle(node.color), lineLimit(node.lines), multilineTextAlignment('leading')]}>
+        {node.text}
+      </Text>
+    );
   }
 
   const looks = environment.widgetFamily === 'systemLarge' ? props.large : props.medium;

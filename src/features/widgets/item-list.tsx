@@ -3,7 +3,7 @@ import { mdiClose, mdiDrag } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { controlName, joinFacts } from '@/components/controls/words';
 import { kindOf } from '@/components/devices/kinds';
@@ -71,12 +71,15 @@ function ItemRow({ item }: { item: Shortcut }): ReactElement | null {
 
 const renderItem = ({ item }: { item: Shortcut }): ReactElement => <ItemRow item={item} />;
 
-export function ItemList(): ReactElement {
+export type Scroller = SortableGridProps<Shortcut>['scrollableRef'];
+
+export function ItemList({ scroller }: { scroller: Scroller }): ReactElement {
   const edit = useEdit();
   const items = useHomeView((view) => view.widgetItems);
   return (
     <Sortable.Grid
       customHandle
+      scrollableRef={scroller}
       columns={1}
       rowGap={8}
       data={items as Shortcut[]}

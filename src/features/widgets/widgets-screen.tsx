@@ -2,6 +2,8 @@ import { mdiCar, mdiGestureTapHold, mdiPlus, mdiWidgetsOutline } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { useAddDevice } from '@/components/devices/use-add-device';
 import { PremiumOffer } from '@/components/premium/premium-offer';
@@ -20,7 +22,7 @@ import { useIsWide } from '@/lib/layout';
 import { useHomeView, useSession } from '@/stores/hooks';
 
 import { ControlPicker } from './control-picker';
-import { ItemList } from './item-list';
+import { ItemList, type Scroller } from './item-list';
 import { WidgetPreview } from './widget-preview';
 
 function Directions(): ReactElement {
@@ -50,7 +52,7 @@ function NothingToControl(): ReactElement {
   );
 }
 
-function Setup({ onAdd }: { onAdd: () => void }): ReactElement {
+function Setup({ scroller, onAdd }: { scroller: Scroller; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const hasItems = useHomeView((view) => view.widgetItems.length > 0);
@@ -70,7 +72,7 @@ function Setup({ onAdd }: { onAdd: () => void }): ReactElement {
             <Text role="heading" variant="overline" className="px-1 text-quiet-on-sky">
               {t('widgets.order')}
             </Text>
-            <ItemList />
+            <ItemList scroller={scroller} />
           </View>
         )}
         <Directions />
@@ -85,6 +87,7 @@ export function WidgetsScreen(): ReactElement {
   const gate = usePremiumGate();
   const hasControls = useHomeView((view) => view.devices.some((device) => widgetControls(device).length > 0));
   const [isPicking, setIsPicking] = useState(false);
+  const scroller = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const add = (): void => gate('widgets', () => setIsPicking(true));
   return (
     <Screen
@@ -93,9 +96,9 @@ export function WidgetsScreen(): ReactElement {
       leading="menu"
       actions={hasControls && <RoundButton icon={mdiPlus} tone="accent" label={t('widgets.add')} onPress={add} />}
     >
-      <ScreenScroll className={isWide ? 'max-w-[960px]' : undefined}>
+      <ScreenScroll ref={scroller} className={isWide ? 'max-w-[960px]' : undefined}>
         <PremiumOffer feature="widgets" />
-        {hasControls ? <Setup onAdd={add} /> : <NothingToControl />}
+        {hasControls ? <Setup scroller={scroller} onAdd={add} /> : <NothingToControl />}
       </ScreenScroll>
       <Sheet visible={isPicking} title={t('widgets.add')} onClose={() => setIsPicking(false)}>
         <ControlPicker />

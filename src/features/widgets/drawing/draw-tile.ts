@@ -24,6 +24,8 @@ import { type BoxStyle, column, disc, glyph, row, words } from './shapes';
 
 type Target = WidgetBox['target'];
 
+const STATUS_LINE_LENGTH = 14;
+
 const FACES: Record<Exclude<QuickAction['face'], 'water'>, string> = {
   toggle: mdiPower,
   less: mdiMinus,
@@ -89,27 +91,28 @@ export function drawTile(tile: Tile, wide: boolean, colors: Palette, laterMs: nu
   const summary = tile.isSending && laterMs === 0 ? i18n.t('widgets.sending') : tile.summary;
   const age = ageOf(tile, laterMs);
   const { fill, ink } = badgeColors(tile, colors);
+  // A tile has three lines. The spare one goes to the age, a long status or the name.
+  const isWordy = summary.length > STATUS_LINE_LENGTH;
   const description: WidgetNode[] = [
     disc(34, { color: fill }, glyph(tile.icon, 20, ink)),
     column(
       { size: 'fill' },
-      words(device.name, 13, colors.ink, { bold: true }),
-      words(summary, 11, colors.quietOnSky, { lines: age ? 1 : 2 }),
+      words(device.name, 13, colors.ink, { bold: true, lines: !age && !isWordy ? 2 : 1 }),
+      words(summary, 11, colors.quietOnSky, { lines: !age && isWordy ? 2 : 1 }),
       ...(age ? [words(age, 10, colors.quietOnSky)] : []),
     ),
   ];
   const label = [device.name, summary, age].filter(Boolean).join(', ');
   const show: Target = { label, press: { action: 'show', deviceId: device.id } };
   const body = (target?: Target): WidgetBox => row({ size: 'fill', gap: 7, paddingX: 4, target }, ...description);
+  const wash = tile.active ? withAlpha(fill, 0.2) : null;
   const card: BoxStyle = {
     size: 'fill',
     radius: 16,
     paddingX: 3,
-    color: tile.active ? withAlpha(fill, 0.2) : colors.card,
-    edge: {
-      color: status === 'online' ? (tile.active ? withAlpha(fill, 0.2) : colors.hairline) : colors.dashed,
-      dashed: status !== 'online',
-    },
+    color: wash ?? colors.card,
+    edge:
+      status === 'online' ? { color: wash ?? colors.hairline, dashed: false } : { color: colors.dashed, dashed: true },
   };
 
   if (status === 'unlinked') return row({ ...card, target: show }, body());
@@ -121,6 +124,10 @@ export function drawTile(tile: Tile, wide: boolean, colors: Palette, laterMs: nu
     const target = { label, press: pressOf(tile, main), checked: !main.value };
     return row({ ...card, target }, body(), ...(wide ? [actionButton(tile, main, colors)] : []));
   }
-  if (!wide) return row({ ...card, target: main ? { label, press: pressOf(tile, main) } : show }, body());
+  if (!wide)
+    return row(
+      { ...card, target: main ? { label: `${label}: ${actionName(tile, main)}`, press: pressOf(tile, main) } : show },
+      body(),
+    );
   return row(card, body(show), ...actions.map((each) => actionButton(tile, each, colors, actionTarget(tile, each))));
 }
