@@ -17,7 +17,7 @@ export type RootRoutes = {
   Welcome: undefined;
   Setup: undefined;
   Dashboard: NavigatorScreenParams<{ Tabs: NavigatorScreenParams<TabRoutes> }> | undefined;
-  Editor: { floorId?: string } | undefined;
+  Editor: { floorId?: string; tool?: 'room' | 'device' } | undefined;
   PlaceDevice: { deviceId: string };
   FullscreenPlan: undefined;
   /** `replaces` swaps a device's hardware; `sets` links one that came from another phone. */
