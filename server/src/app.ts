@@ -62,7 +62,7 @@ export function createApp(context: ServerContext, logLevel: 'info' | 'error' | '
     const event = { method: request.method, route: request.routeOptions.url, statusCode };
     if (statusCode < 500) request.log.info(event, code);
     else request.log.error({ ...event, stack: cause instanceof Error ? cause.stack : undefined }, code);
-    if (code === 'unauthorized') void reply.header('www-authenticate', 'Bearer');
+    // A 401 has no WWW-Authenticate: iOS takes that for a challenge of its own, and repeats or holds the request.
     return reply.code(statusCode).send({ code, message });
   });
 

@@ -25,6 +25,10 @@ it('keeps each phone’s data when the cloud’s is deleted, and uploads it only
   await b.syncNow();
   assert.deepEqual([a.status(), b.status(), routes.logins.size, a.secrets.getAllKeys()], ['off', 'attention', 0, []]);
   assert.deepEqual([namesOf(a.view().devices), namesOf(b.view().devices)], [['Lamp'], ['Edited meanwhile']]);
+  const { length } = b.requests;
+  b.setActive(true);
+  await b.syncNow();
+  assert.equal(b.requests.length, length);
 
   await b.join();
   await a.join();

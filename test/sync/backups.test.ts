@@ -42,9 +42,11 @@ it('refuses a damaged backup, and changes nothing', async (t) => {
   const { a, routes, accountId } = await syncedHousehold(t);
   const { id } = await a.backups().create();
   const stored = await routes.payloadOf(accountId, id);
-  stored.write('Kitchem', stored.indexOf('Kitchen'));
-  const before = a.view();
-  await assert.rejects(a.backups().restore(id), { code: 'damagedBackup' });
+  const [before, place] = [a.view(), stored.indexOf('Kitchen')];
+  for (const damage of ['Kitchem', 'Kit"hen']) {
+    stored.write(damage, place);
+    await assert.rejects(a.backups().restore(id), { code: 'damagedBackup' });
+  }
   assert.equal(a.view(), before);
   assert.deepEqual(a.backups().safetyCopies(), []);
 });

@@ -1,4 +1,4 @@
-import { mdiBackupRestore, mdiCloudRemoveOutline } from '@mdi/js';
+import { mdiBackupRestore } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,34 +8,9 @@ import { useSession } from '@/stores/hooks';
 import { statusOf } from '@/stores/sync/status';
 import type { CloudSync } from '@/stores/sync/sync';
 
-import { confirm } from '../ui/confirm';
 import { Row, RowGroup } from '../ui/rows';
-import { Spinner } from '../ui/spinner';
-import { showToast } from '../ui/toast';
-import { useSyncAction } from './use-sync-action';
+import { DeleteCloudDataRow } from './delete-cloud-data-row';
 import { momentText, STATUS_LOOKS } from './words';
-
-function DeleteCloudDataRow({ sync }: { sync: CloudSync }): ReactElement {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useSyncAction(
-    sync.deleteCloudData,
-    (isDeleted) => isDeleted && showToast({ message: t('sync.erase.done', { provider: sync.provider }) }),
-  );
-  async function ask(): Promise<void> {
-    const question = { title: t('sync.erase.title'), message: t('sync.erase.message'), action: t('sync.erase.action') };
-    if (await confirm({ ...question, destructive: true })) mutate();
-  }
-  return (
-    <Row
-      icon={mdiCloudRemoveOutline}
-      tint="danger"
-      label={t('sync.erase.action')}
-      disabled={isPending}
-      trailing={isPending && <Spinner />}
-      onPress={() => void ask()}
-    />
-  );
-}
 
 function CloudRows({ sync }: { sync: CloudSync }): ReactElement {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DeleteCloudDataRow } from '@/components/sync/delete-cloud-data-row';
 import { useSyncAction } from '@/components/sync/use-sync-action';
 import { momentText, syncErrorMessage } from '@/components/sync/words';
 import { Button } from '@/components/ui/button';
@@ -142,6 +143,12 @@ function Backups({ sync }: { sync: CloudSync }): ReactElement {
         {safetyCopies.length > 0 && (
           <RowGroup title={t('sync.backups.safety')} note={t('sync.backups.safetyNote')}>
             {rows(safetyCopies, 'phone')}
+          </RowGroup>
+        )}
+        {/* Without a property there is no Settings screen to do this from. */}
+        {cloud && propertyName === undefined && (
+          <RowGroup>
+            <DeleteCloudDataRow sync={sync} />
           </RowGroup>
         )}
       </ScreenScroll>

@@ -38,7 +38,8 @@ export type SyncApi = {
   putRecord(record: Envelope): Promise<Envelope>;
   listBackups(): Promise<BackupEntry[]>;
   saveBackup(backup: { id: string; summary: BackupSummary; payload: object }): Promise<BackupEntry>;
-  readBackup(id: string): Promise<{ payload: unknown }>;
+  /** The payload, unchecked; undefined when the server holds something that is not JSON. */
+  readBackup(id: string): Promise<unknown>;
   deleteBackup(id: string): Promise<null>;
   deleteAccount(): Promise<null>;
   /** Drops the replies that are still on their way, and refuses further calls. */
@@ -127,8 +128,11 @@ export function createSyncApi(server: SyncServer, readBearer: () => Promise<Bear
     },
     listBackups: () => call(z.array(backupEntrySchema), '/backups'),
     saveBackup: (body) => call(backupEntrySchema, '/backups', { method: 'POST', body, timeoutMs: BACKUP_TIMEOUT_MS }),
-    readBackup: (id) =>
-      call(backupEntrySchema.extend({ payload: z.unknown() }), backupPath(id), { timeoutMs: BACKUP_TIMEOUT_MS }),
+    readBackup: async (id) => {
+      const { response, json } = await send(backupPath(id), { timeoutMs: BACKUP_TIMEOUT_MS });
+      if (!response.headers.get('content-type')?.startsWith('application/json')) throw new SyncFailure('offline');
+      return z.object({ payload: z.unknown() }).safeParse(json).data?.payload;
+    },
     deleteBackup: (id) => call(z.null(), backupPath(id), { method: 'DELETE' }),
     deleteAccount: () => call(z.null(), '/account', { method: 'DELETE' }),
     close: () => {

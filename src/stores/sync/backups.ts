@@ -86,7 +86,7 @@ export function createBackups(
       return upload(snapshot(property.id));
     },
     restore: async (id) => {
-      const { payload } = await exchange().api.readBackup(id);
+      const payload = await exchange().api.readBackup(id);
       await exchange().pull();
       replaceHome(payload);
     },

@@ -16,12 +16,13 @@ import { createRoutes } from './routes';
 
 const sharedIssuer = createLocalIssuer();
 
-export const refusal = (status, headers) => Response.json({ code: 'test' }, { status, headers });
+export const refusal = (status) => Response.json({ code: 'test' }, { status });
 export const unreachable = () => Promise.reject(new TypeError('Network request failed'));
 
 /** The app's homes and sync as a session builds them. It starts asleep, so that it syncs only when a test says so. */
 function createPhone({ routes, issuer }) {
-  const [revoked, activity, wakefulness] = [createEmitter(), createEmitter(), createEmitter()];
+  const [revoked, activity] = [createEmitter(), createEmitter()];
+  const wakefulness = { ...createEmitter(), isAwake: () => false };
   const phone = {
     account: 'household',
     storages: {},
@@ -31,7 +32,6 @@ function createPhone({ routes, issuer }) {
     intercept: (_request, pass) => pass(),
     revoke: revoked.emit,
     setActive: activity.emit,
-    setAwake: wakefulness.emit,
     home: () => phone.homes.state.getState().owner,
     view: () => phone.home().records.view.getState(),
     apply: (changes) => phone.home().records.apply(changes),
@@ -74,11 +74,11 @@ function createPhone({ routes, issuer }) {
 
   phone.launch = () => {
     phone.homes?.state.getState().owner.dispose();
-    phone.homes = createHomes(services, { isAwake: () => false, subscribe: () => () => undefined });
+    phone.homes = createHomes(services, wakefulness);
     phone.sync = createSync({
       services,
       homes: phone.homes,
-      wakefulness: { ...wakefulness, isAwake: () => false },
+      wakefulness,
       phoneStorage: services.openStorage('phone'),
       queryClient: new QueryClient(),
     });
