@@ -41,7 +41,7 @@ function createClock(timeZone: string): Intl.DateTimeFormat {
  * What a clock in that zone shows, to the minute, as the instant at which a UTC clock shows the same.
  * dayjs's own timezone plugin parses a localized date, which Hermes cannot.
  */
-export function wallClock(instant: number, timeZone: string): number {
+function wallClock(instant: number, timeZone: string): number {
   const clock = clocks.get(timeZone) ?? createClock(timeZone);
   clocks.set(timeZone, clock);
   const parts = clock.formatToParts(instant);
@@ -53,6 +53,11 @@ const toDay = (time: dayjs.ConfigType): Day => dayjs.utc(time).format('YYYY-MM-D
 
 export function dayOf(instant: number, timeZone: string): Day {
   return toDay(wallClock(instant, timeZone));
+}
+
+/** As `HH:MM`. */
+export function timeOf(instant: number, timeZone: string): string {
+  return dayjs.utc(wallClock(instant, timeZone)).format('HH:mm');
 }
 
 /** When the clocks show this time. A time that they skip comes an hour later; one that they repeat, the first time. */

@@ -1,5 +1,7 @@
 import type { Device, Scenario } from '@domaplan/records';
 
+import { isControl } from '../devices/capabilities';
+import { opensEntrance } from '../devices/condition';
 import { readTrigger } from './trigger';
 
 export type Action = Scenario['actions'][number];
@@ -16,7 +18,15 @@ export function needsOnePhone(actions: readonly Action[], devices: Devices): boo
   );
 }
 
-export type Obstacle = 'noActions' | 'unknownTrigger' | 'triggerDeviceGone' | 'noPhone' | 'otherPhone';
+/** A garage door or gate that these actions would open. */
+export function entranceOpenedBy(actions: readonly Action[], devices: Devices): Device | undefined {
+  return actions.flatMap(({ deviceId, control, value }) => {
+    const device = devices.get(deviceId);
+    return device && isControl(control) && opensEntrance(device, { control, value }, {}) ? device : [];
+  })[0];
+}
+
+type Obstacle = 'noActions' | 'unknownTrigger' | 'triggerDeviceGone' | 'noPhone' | 'otherPhone';
 
 /** What keeps a scenario from running, or its trigger from firing on this phone. */
 export function obstacleOf(

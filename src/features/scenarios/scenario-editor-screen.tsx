@@ -1,9 +1,88 @@
+import { mdiTrashCanOutline } from '@mdi/js';
+import { useForm, useStore } from '@tanstack/react-form';
+import { dequal } from 'dequal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 
-import { Screen } from '@/components/ui/screen';
+import { nameError } from '@/components/feedback/messages';
+import { useLeaveGuard } from '@/components/feedback/use-leave-guard';
+import { PremiumOffer } from '@/components/premium/premium-offer';
+import { usePremiumGate } from '@/components/premium/use-premium';
+import { Button } from '@/components/ui/button';
+import { RoundButton } from '@/components/ui/round-button';
+import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function ScenarioEditorScreen(): ReactElement {
+import { ActionsSection } from './editor/actions-section';
+import { TriggerOptions } from './editor/trigger-options';
+import { TriggerSection } from './editor/trigger-section';
+import { useScenarioRecord } from './editor/use-scenario-record';
+
+export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'ScenarioEditor'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('shell.sections.Scenarios')}>{null}</Screen>;
+  const gate = usePremiumGate();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const { opened, isNew, save, remove } = useScenarioRecord(route.params);
+  const form = useForm({
+    defaultValues: opened,
+    onSubmit: ({ value }) => gate('scenarios', () => save(value) && leave()),
+    onSubmitInvalid: ({ value }) =>
+      nameError(value.name) ? scroller.current?.scrollTo({ y: 0 }) : scroller.current?.scrollToEnd(),
+  });
+  const draft = useStore(form.store, (state) => state.values);
+  const leave = useLeaveGuard(!dequal(draft, opened));
+
+  return (
+    <Screen
+      title={t(isNew ? 'scenarios.new' : 'scenarios.editor.title')}
+      actions={
+        isNew ? undefined : (
+          <RoundButton
+            icon={mdiTrashCanOutline}
+            color="danger"
+            label={t('scenarios.editor.delete')}
+            onPress={() => remove() && leave()}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} onPress={() => void form.handleSubmit()} />}
+    >
+      <ScreenScroll ref={scroller} className="gap-6">
+        <PremiumOffer feature="scenarios" />
+        <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
+          {({ state, handleChange }) => (
+            <TextField
+              label={t('common.name')}
+              placeholder={t('scenarios.editor.nameExample')}
+              enterKeyHint="done"
+              value={state.value}
+              error={state.meta.errors[0]}
+              onChangeText={handleChange}
+            />
+          )}
+        </form.Field>
+        <TriggerSection stored={draft.trigger} onChange={(trigger) => form.setFieldValue('trigger', trigger)} />
+        <form.Field name="actions" validators={{ onSubmit: ({ value }) => (value.length === 0 ? 'empty' : undefined) }}>
+          {({ state, handleChange }) => (
+            <ActionsSection
+              actions={state.value}
+              flagsEmpty={!isNew || !state.meta.isValid}
+              scrollableRef={scroller}
+              onChange={handleChange}
+            />
+          )}
+        </form.Field>
+        {draft.trigger !== null && (
+          <TriggerOptions
+            draft={draft}
+            onEnable={(enabled) => form.setFieldValue('enabled', enabled)}
+            onMoveTo={(phoneId) => form.setFieldValue('runsOn', phoneId)}
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
 }
