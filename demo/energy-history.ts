@@ -45,7 +45,7 @@ export function simulatedEnergyHistory(period: { start: number; end: number }): 
     const time = new Date(start);
     const end = Math.min(start + HOUR_MS, now);
     if (!isMissing(time))
-      intervals.push({ start, end, kWh: ((kilowattsAt(time) * (end - start)) / HOUR_MS).toFixed(3) });
+      intervals.push({ start, end, kWh: ((kilowattsAt(time) * (end - start)) / HOUR_MS).toFixed(2) });
   }
   return intervals;
 }

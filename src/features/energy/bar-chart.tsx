@@ -52,7 +52,7 @@ export function BarChart({ kind, days, now, onChoose, ...shown }: BarChartProps)
     <GestureDetector gesture={slide} touchAction="pan-y">
       <View
         collapsable={false}
-        className="mt-5 mb-7"
+        className="mt-6 mb-7"
         style={{ height, marginRight: kind === 'month' ? SCALE_WIDTH : 0 }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >

@@ -25,13 +25,16 @@ import { useEnergyView } from './use-energy-view';
 /** From this window width, the figures stand beside the chart and the rail. */
 const TWO_COLUMNS_FROM = 1080;
 /** What the header, the cards and the bars' labels take of the window's height. */
-const AROUND_CHART = { stacked: 590, beside: 390 };
+const AROUND_CHART = { stacked: 590, beside: 330 };
 
 function Readings({ monitor }: { monitor: Device }): ReactElement {
   const { width, height } = useWindowDimensions();
   const view = useEnergyView(monitor.id);
   const isBeside = width >= TWO_COLUMNS_FROM;
-  const chartHeight = Math.min(460, Math.max(190, height - AROUND_CHART[isBeside ? 'beside' : 'stacked']));
+  const chartHeight = Math.min(
+    isBeside ? 640 : 360,
+    Math.max(190, height - AROUND_CHART[isBeside ? 'beside' : 'stacked']),
+  );
   const history = <HistoryCard view={view} chartHeight={chartHeight} />;
   return (
     <ScreenScroll className="max-w-[1280px] flex-row gap-3">

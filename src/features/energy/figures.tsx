@@ -14,35 +14,41 @@ import { useLiveDevice } from '@/stores/hooks';
 import type { EnergyView } from './use-energy-view';
 import { dayName, kilowattHours, NO_FIGURE } from './words';
 
-function PowerCard({ monitor }: { monitor: Device }): ReactElement {
+/** Two share a row, and a long figure takes one of its own. */
+const HALF_OR_WHOLE = 'min-w-[46%] basis-auto';
+
+function PowerCard({ monitor }: { monitor: Device }): ReactElement | null {
   const { t } = useTranslation();
   const { status, values } = useLiveDevice(monitor.id);
-  const caption = t('energy.rightNow');
-  if (status === 'offline') {
-    return (
-      <FigureCard caption={caption} figure={t('devices.status.offline')} className="border-dashed border-dashed" />
-    );
-  }
-  if (values.powerW === undefined) return <FigureCard caption={caption} figure={NO_FIGURE} />;
-  const power = describeValue(monitor, 'powerW', Math.abs(values.powerW));
-  if (values.powerW >= 0) return <FigureCard caption={caption} figure={power} />;
-  return <FigureCard caption={caption} figure={t('devices.status.exporting', { power })} />;
+  if (!monitor.capabilities.includes('powerW')) return null;
+  const watts = status === 'online' ? values.powerW : undefined;
+  const absent = status === 'offline' ? t('devices.status.offline') : NO_FIGURE;
+  return (
+    <FigureCard
+      caption={t(Number(watts) < 0 ? 'energy.exporting' : 'energy.rightNow')}
+      figure={watts === undefined ? absent : describeValue(monitor, 'powerW', Math.abs(watts))}
+      className={HALF_OR_WHOLE}
+    />
+  );
 }
 
-export function LiveFigures({
-  monitor,
-  view: { todaySoFar, now },
-}: {
-  monitor: Device;
-  view: EnergyView;
-}): ReactElement {
+export function LiveFigures({ monitor, view }: { monitor: Device; view: EnergyView }): ReactElement {
   const { t } = useTranslation();
+  const { todaySoFar, now } = view;
   const caption = t(todaySoFar && isPartialSoFar(todaySoFar, now) ? 'energy.partOfToday' : 'energy.today');
   return (
     <View className="flex-row flex-wrap gap-3">
       <PowerCard monitor={monitor} />
-      <FigureCard caption={caption} figure={kilowattHours(todaySoFar?.kWh)} className="basis-auto" />
+      <FigureCard caption={caption} figure={kilowattHours(todaySoFar?.kWh)} className={HALF_OR_WHOLE} />
     </View>
+  );
+}
+
+function Figure({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="label" className="tabular-nums">
+      {children}
+    </Text>
   );
 }
 
@@ -53,13 +59,13 @@ export function PeriodFigures({ view: { summary, trend, period } }: { view: Ener
   if (average === null || highest === null) return null;
   return (
     <RowGroup>
-      <Row icon={mdiChartBar} label={t('energy.average')} value={kilowattHours(average)} />
+      <Row icon={mdiChartBar} label={t('energy.average')} trailing={<Figure>{kilowattHours(average)}</Figure>} />
       <Row
         icon={mdiArrowCollapseUp}
         tint="tintEnergy"
         label={t('energy.highest')}
         detail={dayName(highest.day, { weekday: 'long', day: 'numeric', month: 'short' })}
-        value={kilowattHours(highest.kWh)}
+        trailing={<Figure>{kilowattHours(highest.kWh)}</Figure>}
       />
       {trend !== null && (
         <Row
@@ -67,7 +73,7 @@ export function PeriodFigures({ view: { summary, trend, period } }: { view: Ener
           tint={trend > 0 ? 'tintThermostat' : 'tintSensor'}
           label={t(`energy.${period.kind}.trend`)}
           detail={t('energy.byAverage')}
-          value={`${['−', '', '+'][Math.sign(trend) + 1]}${format.percent(Math.abs(trend))}`}
+          trailing={<Figure>{(trend > 0 ? '+' : '') + format.percent(trend)}</Figure>}
         />
       )}
     </RowGroup>

@@ -4,17 +4,15 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { columnsFor, GAP, GUTTER } from '@/lib/layout';
 
-type CardGridProps = { title: string; minCardWidth: number; children: ReactElement[] };
+type CardGridProps = { title: string; minCardWidth: number; maxColumns: number; children: ReactElement[] };
 
 /** A titled section whose cards take as many columns as fit. */
-export function CardGrid({ title, minCardWidth, children }: CardGridProps): ReactElement | null {
-  const [columns, setColumns] = useState(1);
+export function CardGrid({ title, minCardWidth, maxColumns, children }: CardGridProps): ReactElement | null {
+  const [width, setWidth] = useState(0);
+  const columns = Math.min(maxColumns, columnsFor(width + 2 * GUTTER, minCardWidth));
   if (children.length === 0) return null;
   return (
-    <View
-      className="gap-2"
-      onLayout={({ nativeEvent }) => setColumns(columnsFor(nativeEvent.layout.width + 2 * GUTTER, minCardWidth))}
-    >
+    <View className="gap-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <Text role="heading" variant="overline" className="px-1 text-quiet-on-sky">
         {title}
       </Text>

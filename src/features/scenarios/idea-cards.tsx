@@ -33,7 +33,7 @@ export function IdeaCards({ onChoose }: { onChoose: (idea: Idea) => void }): Rea
   const { t } = useTranslation();
   const isAllowed = useAllows('scenarios');
   return (
-    <CardGrid title={t('scenarios.sections.ideas')} minCardWidth={150}>
+    <CardGrid title={t('scenarios.sections.ideas')} minCardWidth={150} maxColumns={IDEAS.length}>
       {IDEAS.map((idea) => {
         const [name, detail] = [t(`scenarios.ideas.${idea}.name`), t(`scenarios.ideas.${idea}.detail`)];
         return (

@@ -103,7 +103,9 @@ export const ScenarioCard = memo(function ScenarioCard({ scenario }: { scenario:
             <Text variant="heading" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="caption">{when}</Text>
+            <Text variant="caption" className="text-quiet-on-sky">
+              {when}
+            </Text>
           </View>
         </View>
         {what !== null && <Text className="text-[14px] leading-[20px]">{what}</Text>}

@@ -50,7 +50,7 @@ export function ScenariosScreen(): ReactElement {
           </EmptyState>
         )}
         {(['manual', 'automatic'] as const).map((section) => (
-          <CardGrid key={section} title={t(`scenarios.sections.${section}`)} minCardWidth={320}>
+          <CardGrid key={section} title={t(`scenarios.sections.${section}`)} minCardWidth={320} maxColumns={3}>
             {scenarios
               .filter(({ trigger }) => (trigger === null) === (section === 'manual'))
               .map((scenario) => (
