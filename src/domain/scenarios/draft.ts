@@ -21,16 +21,16 @@ const USUAL_NUMBERS: Record<NumericControl, number> = {
   brightness: 70,
   warmth: 2700,
   targetTemperature: 20,
-  position: 50,
+  position: 0,
   runMinutes: 10,
 };
 
-/** The value that a new action starts with: what the device is set to now, where that is known. */
+/** The value that a new action starts with. A lamp or thermostat suggests what it is set to now. */
 export function startingValue(device: Device, control: Control, values: DeviceValues): Value {
   if (control === 'on' || control === 'heat') return true;
   if (control === 'color') return values.color ?? '#ff9500';
   if (!isNumericControl(control)) return controlOptions(device, control)[0] ?? '';
-  const current = control === 'runMinutes' ? undefined : values[control];
+  const current = control === 'runMinutes' || control === 'position' ? undefined : values[control];
   return fitToRange(current ?? USUAL_NUMBERS[control], controlRange(device, control));
 }
 

@@ -75,7 +75,7 @@ export function describeTrigger(stored: Draft['trigger'], devices: Devices): str
 /** "Brightness · 60%", or just "Off". */
 export function describeSetting({ control, value }: Action, device: Device): string {
   if (control === 'color') return controlName(control);
-  const speaksForItself = !isControl(control) || ['on', 'move', 'mow'].includes(control);
+  const speaksForItself = !isControl(control) || ['on', 'position', 'move', 'runMinutes', 'mow'].includes(control);
   return joinFacts([!speaksForItself && controlName(control), describeValue(device, control, value)]);
 }
 

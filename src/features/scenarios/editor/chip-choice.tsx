@@ -24,6 +24,7 @@ export function ChipChoice<T>({ label, options, value, nameOf, onChange }: ChipC
             key={String(option)}
             label={nameOf(option)}
             selected={option === value}
+            className="grow px-3"
             onPress={() => onChange(option)}
           />
         ))}

@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/rows';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { areaOf } from '@/domain/records/home-view';
-import { searchFor } from '@/domain/text';
+import { foldText, searchFor } from '@/domain/text';
 import { useHomeView } from '@/stores/hooks';
 
 const SEARCH_FROM = 8;
@@ -52,7 +52,7 @@ export function WithDevice({ deviceId, suits, children }: WithDeviceProps): Reac
     );
   }
 
-  const suitable = view.devices.filter(suits);
+  const suitable = view.devices.filter(suits).sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
   const matches = searchFor(query);
   const found = suitable.filter((device) => matches(`${device.name} ${detailOf(device)}`));
   if (suitable.length === 0) return <Notice message={t('scenarios.pick.none')} />;
