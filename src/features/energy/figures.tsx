@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { describeValue } from '@/components/controls/words';
 import { FigureCard } from '@/components/ui/card';
 import { Row, RowGroup } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import { isPartialSoFar } from '@/domain/energy/summary';
 import { useFormat } from '@/lib/format';
 import { useLiveDevice } from '@/stores/hooks';
