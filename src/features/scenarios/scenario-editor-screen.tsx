@@ -3,7 +3,7 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { dequal } from 'dequal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type Animated from 'react-native-reanimated';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { nameError } from '@/components/feedback/messages';
@@ -24,7 +24,7 @@ import { useScenarioRecord } from './editor/use-scenario-record';
 export function ScenarioEditorScreen({ route, navigation }: ScreenProps<'ScenarioEditor'>): ReactElement {
   const { t } = useTranslation();
   const gate = usePremiumGate();
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const scroller = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const { opened, isNew, save, remove } = useScenarioRecord(route.params);
   const form = useForm({
     defaultValues: opened,
