@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { type Automation, createAutomation } from './automation/automation';
 import { createWakefulness, type Wakefulness } from './devices/wakefulness';
+import { recordCounters } from './energy/counters';
 import { createEntitlement, type Entitlement } from './entitlement/entitlement';
 import { createHomes, type Homes } from './homes';
 import { createPreferences, type Preferences } from './preferences';
@@ -34,6 +35,7 @@ export function createSession(services: Services): Session {
     queryClient: new QueryClient(),
     homes: createHomes(services, wakefulness),
   };
+  recordCounters(core.homes);
   const entitlement = createEntitlement(core);
   return {
     ...core,
