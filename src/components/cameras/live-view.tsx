@@ -60,7 +60,7 @@ function Feed({ deviceId, compact, onRetry }: FeedProps): ReactElement {
         {frame !== null && !isStreaming && (
           <Image
             source={{ uri: frame }}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="none"
             contentFit="contain"
             style={StyleSheet.absoluteFill}

@@ -24,7 +24,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
       <ScreenScroll>
         <View className="items-center gap-1 py-2">
           <Image
-            alt=""
+            accessibilityLabel=""
             source={require('../../../assets/icon.png')}
             style={{ width: 88, height: 88, borderRadius: 22 }}
           />
