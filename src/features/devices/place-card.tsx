@@ -2,7 +2,9 @@ import type { Device } from '@domaplan/records';
 import { mdiMapMarkerPlusOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { PlanPreview } from '@/components/plan/plan-preview';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/rows';
 import { showTab, useAppNavigation } from '@/lib/navigation';
@@ -15,6 +17,9 @@ export const PlaceCard = memo(function PlaceCard({ device }: { device: Device })
     <Card className="overflow-hidden p-0">
       {device.position ? (
         <>
+          <View className="h-44">
+            <PlanPreview focusDeviceId={deviceId} />
+          </View>
           <Row
             label={t('devices.showOnPlan')}
             className="min-h-[52px] border-t border-hairline"

@@ -17,7 +17,7 @@ import { withAlpha } from '@/lib/theme/palette';
 import { Fade, Glow, Outdoors, Stroke, Tree } from './backdrops';
 import { type SceneProps, times } from './scene';
 
-const AT = { dock: 82, nearDock: 122, near: 160, middle: 210, far: 292 };
+const AT = { dock: 92, nearDock: 130, near: 184, middle: 220, far: 292 };
 const LANE = { duration: 4200 };
 const STRIPES = times(6, (at) => `M${at * 64 + 4} 153 h30 L${at * 112 - 62} 231 h-56 Z`).join('');
 const CLIPPINGS = 'M-56 -8 l-4 -3 M-63 -19 l-2 -4 M-70 -6 l-4 1 M-76 -16 l-3 -3 M-55 -26 l1 -4 M-84 -5 l-3 -2';
@@ -70,7 +70,7 @@ export function MowerScene(props: SceneProps): ReactElement {
       <Path path={STRIPES} color={withAlpha(paint.leaf, 0.28)} />
       <Tree x={326} y={162} scale={0.85} paint={paint} />
       <Tree x={122} y={156} scale={0.55} paint={paint} />
-      <RoundedRect x={16} y={200} width={112} height={8} r={4} color={paint.metalLight} />
+      <RoundedRect x={16} y={200} width={126} height={8} r={4} color={paint.metalLight} />
       <Path path="M16 204 V152 Q16 142 26 142 H50 Q56 142 54 148 L40 166 V204 Z">
         <Fade from={142} to={204} colors={[paint.metalLight, paint.metal]} />
       </Path>

@@ -47,7 +47,8 @@ const DOOR = { x: 154, y: 34, width: 84, height: 162 };
 
 function DoorScene({ active, tint, paint, colors }: SceneProps): ReactElement {
   const openness = useEased(Number(active));
-  const swing = useDerivedValue(() => [{ scaleX: 1 - 0.62 * openness.get() }, { skewX: 0.16 * openness.get() }]);
+  // The leaf narrows, and its free edge drops towards the eye.
+  const swing = useDerivedValue(() => [1 - 0.62 * openness.get(), 0, 0, 0.16 * openness.get(), 1, 0, 0, 0, 1]);
   return (
     <>
       <Indoors paint={paint} />
@@ -57,7 +58,7 @@ function DoorScene({ active, tint, paint, colors }: SceneProps): ReactElement {
       <Group clip={DOOR}>
         <Outdoors paint={paint} />
       </Group>
-      <Group origin={{ x: DOOR.x, y: DOOR.y }} transform={swing}>
+      <Group origin={{ x: DOOR.x, y: DOOR.y }} matrix={swing}>
         <Rect {...DOOR}>
           <Fade from={34} to={260} colors={[paint.wood, paint.woodDark]} />
         </Rect>
