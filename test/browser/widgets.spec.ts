@@ -77,6 +77,11 @@ test('a widget shows only what happened: its age, silence and Offline, and never
   await expect(medium(page)).toContainText('My own <b>lamp</b>');
   await edit(page, 'setting', 'language', { value: 'de' });
   await expect(medium(page)).toContainText('offen');
+
+  await page.evaluate(() =>
+    globalThis.domaplan.widgets.openLink(globalThis.domaplan.widgets.linkTo({ action: 'setUp' })),
+  );
+  await expect(group(page, 'Mittleres Widget')).toContainText('My own <b>lamp</b>');
 });
 
 test('on an iPhone a press opens the app, a garage door asks, and a link from elsewhere does nothing', async ({

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useReducer } from 'react';
 import { create } from 'zustand';
 
 import { QuickControls } from '@/components/devices/quick-controls';
@@ -20,6 +20,12 @@ export function WidgetArrivals(): ReactElement {
   const session = useSession();
   const navigation = useAppNavigation();
   const device = useDevice(useShown().deviceId);
+  // Leaving the demo replaces every screen, so the way to the setup is taken after that render.
+  const [setupRequests, askForSetup] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (setupRequests === 0) return;
+    navigation.navigate('Dashboard', { screen: 'Tabs', params: { screen: 'Widgets' } }, { pop: true });
+  }, [navigation, setupRequests]);
 
   const arrive = useEffectEvent(async (link: string) => {
     const press = await allowedPress(session, link);
@@ -30,7 +36,7 @@ export function WidgetArrivals(): ReactElement {
       showControls(press.action === 'ask' ? undefined : press.deviceId);
       await takePress(home, press);
     } else if (home.records.view.getState().property) {
-      navigation.navigate('Dashboard', { screen: 'Tabs', params: { screen: 'Widgets' } }, { pop: true });
+      askForSetup();
     }
   });
   useEffect(() => session.services.widgets.onLink((link) => void arrive(link)), [session]);

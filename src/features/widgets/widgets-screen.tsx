@@ -1,7 +1,7 @@
 import { mdiCar, mdiGestureTapHold, mdiPlus, mdiWidgetsOutline } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -18,12 +18,18 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { WIDGET_SIZES, type WidgetSize } from '@/domain/widgets/layout';
 import { widgetControls } from '@/domain/widgets/quick-actions';
-import { useIsWide } from '@/lib/layout';
 import { useHomeView, useSession } from '@/stores/hooks';
 
 import { ControlPicker } from './control-picker';
 import { ItemList, type Scroller } from './item-list';
 import { WidgetPreview } from './widget-preview';
+
+/** Room for the rail, a widget at its true size and the list. */
+const TWO_COLUMNS_FROM = 1000;
+
+function useHasTwoColumns(): boolean {
+  return useWindowDimensions().width >= TWO_COLUMNS_FROM;
+}
 
 function Directions(): ReactElement {
   const { t } = useTranslation();
@@ -54,19 +60,21 @@ function NothingToControl(): ReactElement {
 
 function Setup({ scroller, onAdd }: { scroller: Scroller; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const hasTwoColumns = useHasTwoColumns();
   const hasItems = useHomeView((view) => view.widgetItems.length > 0);
   const [chosenSize, setChosenSize] = useState<WidgetSize>('medium');
   const sizes = WIDGET_SIZES.map((value) => ({ value, label: t(`widgets.sizes.${value}`) }));
   return (
-    <View className={isWide ? 'flex-row items-start gap-5' : 'gap-5'}>
-      <View className={isWide ? 'w-[378px] gap-3' : 'gap-3'}>
-        {!isWide && <Segmented label={t('widgets.size')} options={sizes} value={chosenSize} onChange={setChosenSize} />}
-        {(isWide ? WIDGET_SIZES : [chosenSize]).map((size) => (
+    <View className={hasTwoColumns ? 'flex-row items-start gap-5' : 'gap-5'}>
+      <View className={hasTwoColumns ? 'w-[378px] gap-3' : 'gap-3'}>
+        {!hasTwoColumns && (
+          <Segmented label={t('widgets.size')} options={sizes} value={chosenSize} onChange={setChosenSize} />
+        )}
+        {(hasTwoColumns ? WIDGET_SIZES : [chosenSize]).map((size) => (
           <WidgetPreview key={size} size={size} onSetUp={onAdd} />
         ))}
       </View>
-      <View className={isWide ? 'flex-1 gap-5' : 'gap-5'}>
+      <View className={hasTwoColumns ? 'flex-1 gap-5' : 'gap-5'}>
         {hasItems && (
           <View className="gap-2">
             <Text role="heading" variant="overline" className="px-1 text-quiet-on-sky">
@@ -83,7 +91,7 @@ function Setup({ scroller, onAdd }: { scroller: Scroller; onAdd: () => void }): 
 
 export function WidgetsScreen(): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const hasTwoColumns = useHasTwoColumns();
   const gate = usePremiumGate();
   const hasControls = useHomeView((view) => view.devices.some((device) => widgetControls(device).length > 0));
   const [isPicking, setIsPicking] = useState(false);
@@ -96,7 +104,7 @@ export function WidgetsScreen(): ReactElement {
       leading="menu"
       actions={hasControls && <RoundButton icon={mdiPlus} tone="accent" label={t('widgets.add')} onPress={add} />}
     >
-      <ScreenScroll ref={scroller} className={isWide ? 'max-w-[960px]' : undefined}>
+      <ScreenScroll ref={scroller} className={hasTwoColumns ? 'max-w-[960px]' : undefined}>
         <PremiumOffer feature="widgets" />
         {hasControls ? <Setup scroller={scroller} onAdd={add} /> : <NothingToControl />}
       </ScreenScroll>
