@@ -3,16 +3,19 @@ import type { ZoneType } from '@domaplan/records';
 import { groundFloor } from '@/domain/records/home-view';
 
 import { createFinger, type Finger } from './finger';
+import { type FloorEdits, floorEdits } from './floors';
 import { redo, undo, undoEdit } from './history';
 import { removeCorner, setLength } from './reshape';
-import { isDrawnKind, removal, type ShapeRef } from './shapes';
+import { isDrawnKind, removal, reshaping, type Shape, shapeProblem, type ShapeRef } from './shapes';
 import { AT_REST, draftOf, type ToolName } from './state';
 import { nextUnplaced } from './tools/device-tool';
 import { finishDrawing } from './tools/drawing-tool';
 import type { Wall } from './walls';
 import { createWorkbench, type Workbench, type WorkbenchOptions } from './workbench';
 
-const GARDEN_TOOLS: readonly ToolName[] = ['land', 'zone', 'tree', 'fence'];
+export function isGardenTool(tool: ToolName): boolean {
+  return ['land', 'zone', 'tree', 'fence'].includes(tool);
+}
 
 type EditorOptions = WorkbenchOptions & {
   /** Called as a shape is about to go. What it returns is called once it has, with the way to bring it back. */
@@ -22,6 +25,7 @@ type EditorOptions = WorkbenchOptions & {
 /** The drawing tools with their history. Setup, the plan editor and placing a device each run one. */
 export type Editor = Pick<Workbench, 'state' | 'commit' | 'reshape' | 'newId'> & {
   finger: Finger;
+  floors: FloorEdits;
   pickTool: (tool: ToolName, selected?: ShapeRef) => void;
   showFloor: (floorId: string) => void;
   /** Ends the drawing, and says whether nothing is left to mend or to name. */
@@ -31,6 +35,8 @@ export type Editor = Pick<Workbench, 'state' | 'commit' | 'reshape' | 'newId'> &
   name: (name: string, type?: ZoneType) => boolean;
   stopNaming: () => void;
   remove: (shape: ShapeRef) => void;
+  /** Saves another outline in place of the shape's, whichever way round it runs. */
+  replace: (shape: Shape) => boolean;
   removeCorner: () => void;
   setLength: (wall: Wall, metres: number) => boolean;
   undo: () => void;
@@ -55,13 +61,22 @@ export function createEditor({ onRemove, ...options }: EditorOptions): Editor {
   }
 
   function pickTool(tool: ToolName, selected?: ShapeRef): void {
-    const isInGarden = GARDEN_TOOLS.includes(selected?.kind ?? tool);
+    const isInGarden = isGardenTool(selected?.kind ?? tool);
     state.setState(({ floorId }) => ({
       ...AT_REST,
       tool,
       selected: selected ?? (tool === 'device' ? nextUnplaced(view()) : null),
       undoneDrafts: [],
       floorId: (isInGarden && groundFloor(view().floors)?.id) || floorId,
+    }));
+  }
+
+  function showFloor(floorId: string): void {
+    state.setState(({ tool, selected }) => ({
+      ...AT_REST,
+      floorId,
+      tool: isGardenTool(tool) && floorId !== groundFloor(view().floors)?.id ? 'select' : tool,
+      selected: tool === 'device' || tool === 'place' ? selected : null,
     }));
   }
 
@@ -75,13 +90,8 @@ export function createEditor({ onRemove, ...options }: EditorOptions): Editor {
     remove,
     pickTool,
     finger: createFinger(bench, remove),
-    showFloor: (floorId) =>
-      state.setState(({ tool, selected }) => ({
-        ...AT_REST,
-        floorId,
-        tool: GARDEN_TOOLS.includes(tool) && floorId !== groundFloor(view().floors)?.id ? 'select' : tool,
-        selected: tool === 'device' || tool === 'place' ? selected : null,
-      })),
+    showFloor,
+    floors: floorEdits(bench, showFloor),
     finish: () => {
       const { tool } = state.getState();
       return !isDrawnKind(tool) || draftOf(state.getState()).length === 0 || finishDrawing(bench, tool);
@@ -105,6 +115,7 @@ export function createEditor({ onRemove, ...options }: EditorOptions): Editor {
       return isSaved;
     },
     stopNaming: () => state.setState({ isNaming: false }),
+    replace: (shape) => !shapeProblem(shape) && commit([reshaping(shape)]),
     removeCorner: () => {
       const shape = bench.selection();
       const { corner } = state.getState();

@@ -1,9 +1,9 @@
 import type { Device, Point, Room, Zone } from '@domaplan/records';
 
-import { containsPoint, distanceToEdges, edgesOf, polygonArea } from '@/domain/geometry';
+import { containsPoint, distanceToEdges, edgesOf, polygonArea, spreadInside } from '@/domain/geometry';
 import { groundFloor, type HomeView } from '@/domain/records/home-view';
 
-type Place = Pick<Device, 'floorId' | 'roomId' | 'zoneId' | 'position'>;
+type Place = Pick<Device, 'roomId' | 'zoneId'> & { floorId: string; position: Point };
 
 /** A shutter or a switch sits on its wall, and still belongs to the room. */
 const WALL_REACH = 0.2;
@@ -30,4 +30,14 @@ export function locate(
     !room && ground?.id === floorId && !containsPoint(ground.outline ?? view.property?.houseOutline ?? [], position);
   const zone = isOutdoors ? smallestAround(view.zones, position) : undefined;
   return { floorId, roomId: room?.id ?? null, zoneId: zone?.id ?? null, position };
+}
+
+/** A free spot in a room or zone, for an owner who picks it from a list. */
+export function placeInArea(view: HomeView, areaId: string): Place | null {
+  const area = view.areaById.get(areaId);
+  const floorId = area && ('floorId' in area ? area.floorId : groundFloor(view.floors)?.id);
+  const taken = view.devices.flatMap((device) => (device.floorId === floorId && device.position) || []);
+  const [position] = area ? spreadInside(area.polygon, 1, taken) : [];
+  if (!area || !floorId || !position) return null;
+  return { floorId, position, roomId: 'floorId' in area ? areaId : null, zoneId: 'floorId' in area ? null : areaId };
 }

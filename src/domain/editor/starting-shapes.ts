@@ -1,38 +1,64 @@
 import type { Point } from '@domaplan/records';
 
-import { add } from '@/domain/geometry';
+import { boundsOf, centreOf, edgesOf } from '@/domain/geometry';
 
 import { rounded } from './shapes';
-import { toStep } from './snap';
+import { GRID, toStep } from './snap';
 import { rectangleBetween } from './tools/drawing-tool';
 
-/** `turns` says which corner an L lacks: 0 is the lower right, and each turn goes clockwise. */
-export type StartingShape = { form: 'rectangle' | 'ell'; width: number; depth: number; turns: number };
+export type Form = 'rectangle' | 'ell';
+export type Extent = { width: number; depth: number };
 
-/** The share of each side that the wings of an L take. */
-const WING = 0.6;
-
-function ell({ width, depth, turns }: StartingShape): Point[] {
-  const [wingX, wingY] = [toStep(width * WING), toStep(depth * WING)];
-  const corners = [
+/** Each form within a square whose side is 1. */
+const FORMS: Record<Form, readonly Point[]> = {
+  rectangle: rectangleBetween({ x: 0, y: 0 }, { x: 1, y: 1 }),
+  ell: [
     { x: 0, y: 0 },
-    { x: width, y: 0 },
-    { x: width, y: wingY },
-    { x: wingX, y: wingY },
-    { x: wingX, y: depth },
-    { x: 0, y: depth },
-  ];
-  const quarter = turns % 4;
-  return corners.map(({ x, y }) => ({
-    x: quarter === 1 || quarter === 2 ? width - x : x,
-    y: quarter >= 2 ? depth - y : y,
-  }));
+    { x: 1, y: 0 },
+    { x: 1, y: 0.6 },
+    { x: 0.6, y: 0.6 },
+    { x: 0.6, y: 1 },
+    { x: 0, y: 1 },
+  ],
+};
+
+/** Null for any other outline. */
+export function formOf(outline: readonly Point[]): Form | null {
+  const isLevel = edgesOf(outline).map(({ from, to }) => (from.y === to.y ? 1 : from.x === to.x ? -1 : 0));
+  if (!isLevel.every((level, at) => level !== 0 && level === -(isLevel.at(at - 1) ?? 0))) return null;
+  return outline.length === 4 ? 'rectangle' : outline.length === 6 ? 'ell' : null;
 }
 
-/** The outline around a centre, with its upper left on the grid. */
-export function startingOutline(shape: StartingShape, centre: Point): Point[] {
-  const { form, width, depth } = shape;
-  const origin = { x: toStep(centre.x - width / 2), y: toStep(centre.y - depth / 2) };
-  const corners = form === 'ell' ? ell(shape) : rectangleBetween({ x: 0, y: 0 }, { x: width, y: depth });
-  return corners.map((corner) => rounded(add(origin, corner)));
+export function extentOf(outline: readonly Point[]): Extent {
+  const { minX, minY, maxX, maxY } = boundsOf(outline);
+  return { width: maxX - minX, depth: maxY - minY };
+}
+
+/** The upper left and the inner corners land on the grid, and the size is exact. */
+function stretched(unit: readonly Point[], { width, depth }: Extent, centre: Point): Point[] {
+  const along = (share: number, side: number, middle: number): number => {
+    const inner = Math.min(side - GRID, Math.max(GRID, toStep(share * side)));
+    return toStep(middle - side / 2) + (share === 0 || share === 1 ? share * side : inner);
+  };
+  return unit.map(({ x, y }) => rounded({ x: along(x, width, centre.x), y: along(y, depth, centre.y) }));
+}
+
+function inUnitSquare(outline: readonly Point[]): Point[] {
+  const { minX, minY } = boundsOf(outline);
+  const { width, depth } = extentOf(outline);
+  return outline.map(({ x, y }) => ({ x: (x - minX) / width, y: (y - minY) / depth }));
+}
+
+export function startingOutline(form: Form, extent: Extent, centredOn: readonly Point[]): Point[] {
+  return stretched(FORMS[form], extent, centreOf(boundsOf(centredOn)));
+}
+
+export function resized(outline: readonly Point[], extent: Extent): Point[] {
+  return stretched(inUnitSquare(outline), extent, centreOf(boundsOf(outline)));
+}
+
+/** Moves the notch of an L on to the next corner, clockwise. */
+export function turned(outline: readonly Point[]): Point[] {
+  const unit = inUnitSquare(outline).map(({ x, y }) => ({ x: 1 - y, y: x }));
+  return stretched(unit, extentOf(outline), centreOf(boundsOf(outline)));
 }

@@ -14,7 +14,7 @@ import {
 } from '@/domain/geometry';
 import type { HomeView } from '@/domain/records/home-view';
 
-import { isOuterWall, isSameShape, outlineShape, roomShape, type Shape, wallsOf, withPoints } from './shapes';
+import { isSameShape, outlineShape, roomShape, type Shape, wallsOf, withPoints } from './shapes';
 
 /** Points this close, in metres, are in the same place. */
 export const TOLERANCE = 0.005;

@@ -9,7 +9,7 @@ import type { HomeView } from '@/domain/records/home-view';
 import { withDevicesFollowing } from './following';
 import { isClosed, isSameShape, reshaping, type Shape, shapeProblem, shapesOn, wallsOf } from './shapes';
 import type { Magnets } from './snap';
-import { AT_REST, type EditorState, type Fault } from './state';
+import { AT_REST, type EditorState, type Fault, type ToolName } from './state';
 
 const HISTORY_STEPS = 50;
 
@@ -18,6 +18,8 @@ export type WorkbenchOptions = {
   /** Saves an edit and returns its undo, or null when it was refused. */
   apply: (changes: readonly Change[]) => Change[] | null;
   newId: () => string;
+  /** The tool at the start, and once an outline has been drawn. */
+  restingTool: ToolName;
   start: Pick<EditorState, 'floorId'> & Partial<Pick<EditorState, 'tool' | 'selected' | 'drafts'>>;
 };
 
@@ -40,7 +42,7 @@ export function createWorkbench({ start, ...options }: WorkbenchOptions): Workbe
   const { view, apply } = options;
   const state = createStore<EditorState>(() => ({
     ...AT_REST,
-    tool: 'select',
+    tool: options.restingTool,
     selected: null,
     drafts: {},
     undoneDrafts: [],

@@ -35,7 +35,7 @@ export function finishDrawing(bench: Workbench, kind: DrawnKind): boolean {
       : reshaping(shape),
   ]);
   if (isSaved) bench.setDraft([]);
-  if (isSaved && kind !== 'fence') state.setState({ tool: 'reshape', selected: { kind, id } });
+  if (isSaved && kind !== 'fence') state.setState({ tool: bench.restingTool, selected: { kind, id } });
   return isSaved;
 }
 

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { PlanCamera } from '@/components/plan/use-plan-camera';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { isClosed, isDrawnKind } from '@/domain/editor/shapes';
+import { formOf } from '@/domain/editor/starting-shapes';
+import { numberedWalls, outwardOf, type Wall } from '@/domain/editor/walls';
+import { distance, pointAlong } from '@/domain/geometry';
+import { toScreen } from '@/domain/plan/camera';
+
+import { metres } from '../words';
+import type { Board } from './use-board';
+
+const PILL = { width: 64, height: 44 };
+/** From the wall to the pill's edge, which leaves the wall free to be dragged. */
+const CLEARANCE = 8;
+const SHORTEST_WALL = 44;
+const MOST_PILLS = 24;
+
+type PillProps = { camera: PlanCamera; wall: Wall; onPress?: (wall: Wall) => void };
+
+function LengthPill({ camera: { view, size }, wall, onPress }: PillProps): ReactElement {
+  const { t } = useTranslation();
+  const length = distance(wall.from, wall.to);
+  const middle = pointAlong(wall, 0.5);
+  const outward = outwardOf(wall);
+  const place = useAnimatedStyle(() => {
+    const { x, y } = toScreen(view.get(), middle);
+    const away = { x: outward.x * (PILL.width / 2 + CLEARANCE), y: outward.y * (PILL.height / 2 + CLEARANCE) };
+    const fitsOutside = Math.abs(x + away.x - size.get().width / 2) < (size.get().width - PILL.width) / 2;
+    const side = fitsOutside ? 1 : -1;
+    return {
+      display: length * view.get().scale < SHORTEST_WALL ? 'none' : 'flex',
+      transform: [{ translateX: x + side * away.x }, { translateY: y + side * away.y }],
+    };
+  });
+  const pill = (
+    <View className="rounded-full bg-ink px-2 py-1">
+      <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1} className="text-on-ink tabular-nums">
+        {metres(length)}
+      </Text>
+    </View>
+  );
+  return (
+    <Animated.View style={[styles.pill, !onPress && styles.inert, place]}>
+      {onPress ? (
+        <Touchable
+          label={t('editor.wall', { number: wall.index + 1, length: metres(length) })}
+          onPress={() => onPress(wall)}
+          className="h-11 min-w-11 justify-center"
+        >
+          {pill}
+        </Touchable>
+      ) : (
+        pill
+      )}
+    </Animated.View>
+  );
+}
+
+function measuredWalls({ subject, isDrawing, state }: Board): Wall[] {
+  if (!subject || !isDrawnKind(subject.kind) || state.doomed) return [];
+  const walls = numberedWalls(subject);
+  // Opposite sides say the same. While it is dragged out, the finger covers the last two.
+  if (formOf(subject.points) === 'rectangle' && isClosed(subject.kind) && (!isDrawing || state.cursor)) {
+    return walls.filter(({ index }) => (isDrawing ? index % 3 === 0 : index > 1));
+  }
+  return (isDrawing && isClosed(subject.kind) ? walls.slice(0, -1) : walls)
+    .sort((a, b) => distance(b.from, b.to) - distance(a.from, a.to))
+    .slice(0, MOST_PILLS);
+}
+
+/** The length of each wall, beside it. Those of a saved shape can be pressed, to type another. */
+export function LengthPills({ board, onPress, camera }: Omit<PillProps, 'wall'> & { board: Board }): ReactElement {
+  return (
+    <View style={styles.layer}>
+      {measuredWalls(board).map((wall) => (
+        <LengthPill key={wall.index} camera={camera} wall={wall} onPress={board.isDrawing ? undefined : onPress} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  pill: {
+    position: 'absolute',
+    left: -PILL.width,
+    top: -PILL.height / 2,
+    width: 2 * PILL.width,
+    height: PILL.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  inert: { pointerEvents: 'none' },
+});
