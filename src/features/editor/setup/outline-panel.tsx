@@ -37,7 +37,7 @@ export function OutlinePanel({ studio, board, outline, onReshaped, onDone }: Out
   const { t } = useTranslation();
   const { kind, id, points } = outline;
   const extent = extentOf(points);
-  const choice = (board.state.tool !== kind && formOf(points)) || 'drawn';
+  const choice: (typeof CHOICES)[number] = (board.state.tool !== kind && formOf(points)) || 'drawn';
   // What was typed holds until the outline changes in another way.
   const [typing, setTyping] = useState<{ points: readonly Point[]; texts: Partial<Record<keyof Extent, string>> }>();
   const [showsErrors, setShowsErrors] = useState(false);
