@@ -1,4 +1,4 @@
-import { BlendMode, Canvas, Group, Picture, Skia, type SkPicture, TileMode } from '@shopify/react-native-skia';
+import { BlendMode, Canvas, Group, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
@@ -6,7 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { letteringWith } from './lettering';
-import { record, withPaint } from './paint/brush';
+import { drawBand, record } from './paint/brush';
 import { toPixel } from './paint/stamps';
 import type { Marks } from './read-marks';
 import { SystemLabels } from './system-labels';
@@ -28,18 +28,14 @@ type PlanCanvasProps = PlanContent & {
   children?: ReactNode;
 };
 
-const FADE = { x: 0, y: 0, width: 10_000, height: 22 };
+const FADE_HEIGHT = 28;
+const TOP_EDGE = { points: [0, 10_000].map((x) => ({ x, y: 0 })), isClosed: false };
 
 let topFade: SkPicture | undefined;
 
 function fadeAtTop(): SkPicture {
   return (topFade ??= record((canvas) => {
-    const ends = [Skia.Color('black'), Skia.Color('transparent')];
-    const shader = Skia.Shader.MakeLinearGradient(FADE, { x: 0, y: FADE.height }, ends, null, TileMode.Clamp);
-    withPaint(shader, (paint) => {
-      paint.setBlendMode(BlendMode.DstOut);
-      canvas.drawRect(FADE, paint);
-    });
+    drawBand(canvas, [TOP_EDGE], { color: 'black', width: FADE_HEIGHT, blur: FADE_HEIGHT, blend: BlendMode.DstOut });
   }));
 }
 

@@ -1,5 +1,4 @@
 import type { Point } from '@domaplan/records';
-import { dequal } from 'dequal';
 
 import { containsPoint } from '@/domain/geometry';
 import { glowsOf, type Lamp } from '@/domain/plan/glow';
@@ -8,17 +7,10 @@ import type { Ring } from '@/domain/plan/scene';
 import { surveyOf } from '@/domain/plan/survey';
 
 import type { Lighting } from './paint/effects';
-import type { PlanSource } from './read-marks';
+import { type PlanSource, type Reader, readerByGroup } from './reader';
 
 /** What the devices of one room or zone do to the ground around them. */
 export type Effects = { lightings: Lighting[]; sprays: Point[] };
-
-export type EffectsReader = {
-  /** Notes that a device changed, and says whether it is on this plan. */
-  touch(deviceId: string): boolean;
-  /** The same list until something in it changes. */
-  read(): readonly Effects[];
-};
 
 /** A lamp that no room holds in lights about this much. */
 const OPEN_SQUARE_METRES = 20;
@@ -45,27 +37,10 @@ function effectsOf({ area, devices }: Occupancy, { scene, liveOf, drafting }: Pl
 }
 
 /** A change costs only the room that it happens in. */
-export function effectsReader(source: PlanSource): EffectsReader {
-  const placeOf = new Map<string, number>();
-  source.occupancies.forEach(({ devices }, at) => devices.forEach(({ id }) => placeOf.set(id, at)));
-  const touched = new Set<number>();
-  let all = source.occupancies.map((occupancy) => effectsOf(occupancy, source));
-  return {
-    touch: (deviceId) => {
-      const at = placeOf.get(deviceId);
-      if (at !== undefined) touched.add(at);
-      return at !== undefined;
-    },
-    read: () => {
-      const next = source.occupancies.map((occupancy, at) => {
-        const known = all[at];
-        if (known && !touched.has(at)) return known;
-        const fresh = effectsOf(occupancy, source);
-        return known && dequal(known, fresh) ? known : fresh;
-      });
-      touched.clear();
-      if (next.some((effects, at) => effects !== all[at])) all = next;
-      return all;
-    },
-  };
+export function effectsReader(source: PlanSource): Reader<readonly Effects[]> {
+  return readerByGroup(
+    source.occupancies,
+    ({ devices }) => devices,
+    (occupancy) => effectsOf(occupancy, source),
+  );
 }

@@ -5,7 +5,6 @@ import { type SharedValue, useAnimatedReaction, useDerivedValue, useSharedValue 
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { kindOf } from '@/components/devices/kinds';
 import { type Frame, frameFor } from '@/domain/plan/frame';
 import { occupanciesOf } from '@/domain/plan/markers';
 import type { PlanScene } from '@/domain/plan/scene';
@@ -20,6 +19,7 @@ import { createPainter, type Drawing, recordAtScale } from './paint/painter';
 import { release } from './paint/release';
 import { effectsReader } from './read-effects';
 import { type Marks, marksReader } from './read-marks';
+import type { Reader } from './reader';
 import type { PlanCamera } from './use-plan-camera';
 
 export type PlanContent = {
@@ -66,40 +66,36 @@ export function usePlanPicture(
 
   useEffect(() => {
     if (!isFocused) return;
-    const source = { scene, drafting, occupancies: occupanciesOf(scene), liveOf: states.get };
-    const isMarked =
-      onlyKind === undefined ? undefined : (device: { kind: string }) => kindOf(device).kind === onlyKind;
-    const effects = effectsReader(source);
+    const source = { scene, drafting, onlyKind, occupancies: occupanciesOf(scene), liveOf: states.get };
+    const readEffects = effectsReader(source);
     const painter = createPainter({ scene, colors, drafting }, lettering, chosenId);
-    let framed: { scale: number; readMarks: () => Marks } | undefined;
-    let waiting: number | undefined;
+    const changedIds = new Set<string>();
+    let framed: { scale: number; readMarks: Reader<Marks> } | undefined;
+    let waiting = 0;
 
     function paint(): void {
       if (!framed) return;
-      const marks = framed.readMarks();
-      const next = painter.paint(framed.scale, effects.read(), marks);
+      const marks = framed.readMarks(changedIds);
+      const next = painter.paint(framed.scale, readEffects(changedIds), marks);
+      changedIds.clear();
       if (next) drawing.set(next);
       shown.setState(marks, true);
     }
     function enter(frame: Frame | null): void {
-      if (frame)
-        framed = { scale: frame.scale, readMarks: marksReader({ ...source, isMarked }, frame, lettering.measure) };
-      paint();
-    }
-    function paintChanges(): void {
-      waiting = undefined;
+      if (frame) framed = { scale: frame.scale, readMarks: marksReader(source, frame, lettering.measure) };
       paint();
     }
 
     enter(frames.getState());
     const stopFraming = frames.subscribe(enter);
     const stopWatching = states.subscribeAll((deviceId) => {
-      if (effects.touch(deviceId)) waiting ??= requestAnimationFrame(paintChanges);
+      if (changedIds.size === 0) waiting = requestAnimationFrame(paint);
+      changedIds.add(deviceId);
     });
     return () => {
       stopFraming();
       stopWatching();
-      if (waiting !== undefined) cancelAnimationFrame(waiting);
+      cancelAnimationFrame(waiting);
       drawing.set(null);
       painter.dispose();
     };

@@ -19,8 +19,9 @@ const levelOf = ({ values }: Lamp): number => (values.brightness ?? 100) / 100;
 /** The light that the lit lamps of one room, of this many square metres, throw on its floor. */
 export function glowsOf(lamps: readonly Lamp[], squareMetres: number): Glow[] {
   const reach = clamp(Math.sqrt(squareMetres) * 0.9, 2.2, 6);
-  const loose = lamps.map((lamp) => ({ x: lamp.x, y: lamp.y, members: [lamp] }));
-  const pools = lamps.length > MOST_POOLS ? gather(loose, reach * 0.6) : loose;
+  let pools = lamps.map((lamp) => ({ x: lamp.x, y: lamp.y, members: [lamp] }));
+  // Lamps that are farther apart than their light reaches keep their own pools, however many they are.
+  for (const nearness of [0.25, 0.5, 0.75]) if (pools.length > MOST_POOLS) pools = gather(pools, reach * nearness);
   const share = Math.min(pools.length, MOST_POOLS) ** -0.35;
   return pools.map(({ x, y, members }) => {
     const brightest = members.reduce((best, lamp) => (levelOf(lamp) > levelOf(best) ? lamp : best));

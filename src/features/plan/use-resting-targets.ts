@@ -1,5 +1,6 @@
 import type { Point } from '@domaplan/records';
 import { useIsFocused } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -72,19 +73,22 @@ export function useRestingTargets(camera: PlanCamera, shown: ShownMarks): Target
 
   useEffect(() => {
     if (!isFocused) return;
+    let told: Target[] | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     function settle(before: Camera): void {
       timer = undefined;
       const { x, y, scale } = view.get();
       if (x !== before.x || y !== before.y || scale !== before.scale) return awaitRest();
       isMoving.set(false);
-      setTargets(targetsOf(shown.getState()?.everyMarker ?? [], camera, states));
+      const fresh = targetsOf(shown.getState()?.everyMarker ?? [], camera, states);
+      if (!dequal(told, fresh)) setTargets(fresh);
+      told = fresh;
     }
     function awaitRest(): void {
       timer ??= setTimeout(settle, REST_MS, view.get());
     }
     awaitRest();
-    const stops = [onMove(awaitRest), shown.subscribe(awaitRest), states.subscribeAll(awaitRest)];
+    const stops = [onMove(awaitRest), shown.subscribe(awaitRest)];
     return () => {
       clearTimeout(timer);
       stops.forEach((stop) => stop());

@@ -6,15 +6,14 @@ import {
   type SkPaint,
   type SkPicture,
   type SkShader,
-  TileMode,
   VertexMode,
 } from '@shopify/react-native-skia';
 
 import { bandAlong, type Line } from '@/domain/plan/band';
 import type { Ring } from '@/domain/plan/scene';
-import { withAlpha } from '@/lib/theme/palette';
 
 import { release } from './release';
+import { fadeOut } from './textures';
 
 const EVERYWHERE = { x: -1e7, y: -1e7, width: 2e7, height: 2e7 };
 const EDGES: [Point, Point] = [
@@ -67,23 +66,19 @@ export function fillRings(canvas: SkCanvas, rings: readonly Ring[], fill: string
   });
 }
 
-/** The colour at the origin, fading from `solid` to nothing at a distance of 1. */
-export function fadeOut(color: string, solid: number): SkShader {
-  const opacity = Skia.Color(color)[3] ?? 1;
-  const colors = [1, 1, 0.36, 0].map((share) => Skia.Color(withAlpha(color, opacity * share)));
-  return Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 1, colors, [0, solid, (1 + solid) / 2, 1], TileMode.Clamp);
-}
-
 /** `blur` is the width of the soft edge: a pixel for a crisp line, or nearly all of it for a shadow. */
-type BandStyle = { color: string; width: number; blur: number };
+export type BandStyle = { color: string; width: number; blur: number; blend?: BlendMode };
 
-export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, width, blur }: BandStyle): void {
+export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, width, blur, blend }: BandStyle): void {
   const strip = bandAlong(lines, width + blur);
   if (strip.length === 0) return;
   const across = strip.map((_, at) => EDGES[at % 2 === 0 ? 0 : 1]);
   const vertices = Skia.MakeVertices(VertexMode.TriangleStrip, strip, across);
-  const solid = Math.max(0.01, (width - blur) / (width + blur));
-  withPaint(fadeOut(color, solid), (paint) => canvas.drawVertices(vertices, BlendMode.Modulate, paint));
+  const solid = (width - blur) / (width + blur);
+  withPaint(fadeOut(color, solid), (paint) => {
+    if (blend) paint.setBlendMode(blend);
+    canvas.drawVertices(vertices, BlendMode.Modulate, paint);
+  });
   release(vertices);
 }
 

@@ -7,7 +7,7 @@ import { buildingsOf, type PlanScene, type Ring } from '@/domain/plan/scene';
 import { withAlpha } from '@/lib/theme/palette';
 import type { PlanColors } from '@/lib/theme/plan-colors';
 
-import { around, drawBand, fillRings, ink, withPaint } from './brush';
+import { around, type BandStyle, drawBand, fillRings, ink, withPaint } from './brush';
 import { type Texture, textureShader } from './textures';
 
 /** Everything here is drawn in metres, for a plan that shows at about `scale` points a metre. */
@@ -19,12 +19,7 @@ const CLOSEST_POSTS = 16;
 const MOST_POSTS_A_SIDE = 100;
 
 /** A crisp line as thick as the real thing, within limits in screen points that keep it readable. */
-export function line(
-  color: string,
-  metres: number,
-  [least, most]: [number, number],
-  scale: number,
-): Parameters<typeof drawBand>[2] {
+function line(color: string, metres: number, [least, most]: [number, number], scale: number): BandStyle {
   return { color, width: clamp(metres * scale, least, most) / scale, blur: 1.2 / (scale * PixelRatio.get()) };
 }
 

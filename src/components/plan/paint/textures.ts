@@ -89,15 +89,33 @@ export type Texture = {
   unit?: number;
 };
 
-const compiled = new Map<Texture['pattern'], SkRuntimeEffect>();
+const FADE = `
+uniform half4 color;
+uniform float steepness;
+
+half4 main(float2 point) {
+  half share = saturate((1.0 - length(point)) * steepness);
+  return color.rgb1 * (color.a * share * share * (2.0 - share));
+}`;
+
+const compiled = new Map<string, SkRuntimeEffect>();
+
+function effectOf(name: Texture['pattern'] | 'fade'): SkRuntimeEffect {
+  const effect = compiled.get(name) ?? Skia.RuntimeEffect.Make(name === 'fade' ? FADE : program(PATTERNS[name]));
+  if (!effect) throw new Error(`The ${name} shader does not compile.`);
+  compiled.set(name, effect);
+  return effect;
+}
+
+/** The colour at the origin, fading from a distance of `solid` to nothing at 1. */
+export function fadeOut(color: string, solid: number): SkShader {
+  return effectOf('fade').makeShader([...Skia.Color(color), 1 / (1 - solid)]);
+}
 
 /** A texture is worked out for each pixel, so it costs the same on any area and is sharp at any zoom. */
 export function textureShader({ pattern, colors, origin, angle = 0, unit = 1 }: Texture, scale: number): SkShader {
-  const effect = compiled.get(pattern) ?? Skia.RuntimeEffect.Make(program(PATTERNS[pattern]));
-  if (!effect) throw new Error(`The ${pattern} texture does not compile.`);
-  compiled.set(pattern, effect);
   const [base, mark = base, shade = base] = colors;
-  return effect.makeShader([
+  return effectOf(pattern).makeShader([
     ...[base, mark, shade].flatMap((color) => [...Skia.Color(color)]),
     ...[origin.x, origin.y, Math.cos(angle) / unit, Math.sin(angle) / unit, 1 / (scale * unit)],
   ]);
