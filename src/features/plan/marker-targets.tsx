@@ -43,9 +43,9 @@ export const MarkerTargets = memo(function MarkerTargets({
   onSelect,
 }: MarkerTargetsProps): ReactElement {
   const { t } = useTranslation();
-  const targets = useRestingTargets(camera, shown);
+  const { targets, isMoving } = useRestingTargets(camera, shown);
   return (
-    <View role="group" aria-label={t('plan.markers')} testID="plan-markers" style={styles.layer}>
+    <View role="group" aria-label={t('plan.markers')} aria-busy={isMoving} testID="plan-markers" style={styles.layer}>
       {targets.map(({ key, ...target }) => (
         <MarkerTarget key={key} {...target} camera={camera} onSelect={onSelect} />
       ))}

@@ -1,5 +1,4 @@
 import type { Point } from '@domaplan/records';
-import { useIsFocused } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -54,32 +53,31 @@ function targetsOf(markers: readonly Marker[], camera: PlanCamera, states: Devic
 }
 
 /** The floor's markers as they were when the view last rested, so that a gesture renders nothing while it lasts. */
-export function useRestingTargets(camera: PlanCamera, shown: ShownMarks): Target[] {
+export function useRestingTargets(camera: PlanCamera, shown: ShownMarks): { targets: Target[]; isMoving: boolean } {
   const { states } = useHome();
-  const isFocused = useIsFocused();
   const [targets, setTargets] = useState<Target[]>([]);
+  const [isMoving, setMoving] = useState(true);
   const [{ emit: tellMove, subscribe: onMove }] = useState(createEmitter<void>);
-  const isMoving = useSharedValue(false);
+  const hasToldMove = useSharedValue(false);
   const { view } = camera;
 
   useAnimatedReaction(
     () => view.get(),
     () => {
-      if (isMoving.get()) return;
-      isMoving.set(true);
+      if (hasToldMove.get()) return;
+      hasToldMove.set(true);
       scheduleOnRN(tellMove);
     },
   );
 
   useEffect(() => {
-    if (!isFocused) return;
     let told: Target[] | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     function settle(before: Camera): void {
       timer = undefined;
-      const { x, y, scale } = view.get();
-      if (x !== before.x || y !== before.y || scale !== before.scale) return awaitRest();
-      isMoving.set(false);
+      if (!dequal(before, view.get())) return awaitRest();
+      hasToldMove.set(false);
+      setMoving(false);
       const fresh = targetsOf(shown.getState()?.everyMarker ?? [], camera, states);
       if (!dequal(told, fresh)) setTargets(fresh);
       told = fresh;
@@ -88,12 +86,12 @@ export function useRestingTargets(camera: PlanCamera, shown: ShownMarks): Target
       timer ??= setTimeout(settle, REST_MS, view.get());
     }
     awaitRest();
-    const stops = [onMove(awaitRest), shown.subscribe(awaitRest)];
+    const stops = [onMove(awaitRest), onMove(() => setMoving(true)), shown.subscribe(awaitRest)];
     return () => {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [isFocused, camera, view, shown, states, isMoving, onMove]);
+  }, [camera, view, shown, states, hasToldMove, onMove]);
 
-  return targets;
+  return { targets, isMoving };
 }

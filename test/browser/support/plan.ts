@@ -12,20 +12,31 @@ export const markers = (page) => planArea(page).getByRole('button');
 export const marker = (page, name) =>
   planArea(page).getByRole('button', { name: new RegExp(`(^|[:,] )${escaped(name)}(,|…|$)`) });
 
-/** Where something is once it has stopped moving. Markers follow the view only when it rests. */
+/** Where a marker is once the view has come to rest. */
 export async function restingCentre(locator) {
-  let last;
-  await expect
-    .poll(
-      async () => {
-        const before = last;
-        last = await centreOf(locator);
-        return before?.x === last.x && before.y === last.y;
-      },
-      { intervals: [800] },
-    )
-    .toBe(true);
-  return last;
+  const page = locator.page();
+  await locator.waitFor();
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  await expect(planArea(page)).toHaveAttribute('aria-busy', 'false');
+  return centreOf(locator);
+}
+
+/** The view, worked out from where two devices show: its points a metre, and the page point of a place on the plan. */
+export async function viewBy(page, first, second) {
+  const a = await restingCentre(marker(page, first.name));
+  const b = await centreOf(marker(page, second.name));
+  const distance = (from, to) => Math.hypot(to.x - from.x, to.y - from.y);
+  const scale = distance(a, b) / distance(first.position, second.position);
+  return {
+    scale,
+    at: (x, y) => ({ x: a.x + (x - first.position.x) * scale, y: a.y + (y - first.position.y) * scale }),
+  };
+}
+
+/** Zooms by an exact factor with the wheel, which a pinch cannot do. */
+export async function wheelZoom(page, { x, y }, factor) {
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -500 * Math.log(factor));
 }
 
 /** Opens a device's quick controls by touch, through the list of a merged marker if need be. */

@@ -6,9 +6,10 @@ import type { Ring } from '@/domain/plan/scene';
 import { surveyOf } from '@/domain/plan/survey';
 import { PALETTES, withAlpha } from '@/lib/theme/palette';
 
-import { fadeOut, withPaint } from './brush';
+import { withPaint } from './brush';
 import { drawDisc, type Sheet } from './grounds';
 import { release } from './release';
+import { fadeOut } from './textures';
 
 /** The pools of light that one ring of walls holds in. In the open there is none. */
 export type Lighting = { walls: Ring | null; glows: Glow[] };
