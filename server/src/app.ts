@@ -9,7 +9,7 @@ import { backupRoutes } from './routes/backups.ts';
 import { recordRoutes } from './routes/records.ts';
 
 /** For each account, at each server. The first upload of a full account fits. */
-export const RATE_LIMIT = { max: 25_000, timeWindow: 5 * 60_000 };
+const RATE_LIMIT = { max: 25_000, timeWindow: 5 * 60_000 };
 
 /** The largest backup needs this long on a slow line. */
 const REQUEST_TIMEOUT_MS = 120_000;

@@ -4,7 +4,7 @@ import type { TrustedIssuer } from '../../../server/src/identity';
 
 const LIFETIME_S = 600;
 
-export type LocalIssuer = TrustedIssuer & {
+type LocalIssuer = TrustedIssuer & {
   publicKeys: JSONWebKeySet;
   /** A token that lasts ten minutes, unless the claims say otherwise. */
   sign(claims: JWTPayload): Promise<string>;

@@ -14,7 +14,7 @@ const loginSchema = z.object({ id: z.string(), label: z.string().nullable(), sec
 /** The account that this phone syncs with. Each login has a secret of its own, so no token serves another account. */
 export type Login = z.infer<typeof loginSchema>;
 
-export type Logins = {
+type Logins = {
   saved(): Login | undefined;
   save(account: Omit<Login, 'secretKey'>, renewalToken: string): Promise<Login>;
   /** Reads the secure store once. A phone restored from another's backup has the login but not its secret. */

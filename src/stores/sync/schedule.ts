@@ -11,7 +11,7 @@ const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
 const LONGEST_ASKED_WAIT_MS = 15 * 60_000;
 
-export type Schedule = {
+type Schedule = {
   /** Resolves when the round has ended, however it went. */
   now(): Promise<void>;
   /** After an edit. A back-off is not cut short. */
