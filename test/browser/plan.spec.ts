@@ -20,6 +20,7 @@ const lamp = (name, x, y, more = {}) => ({ name, position: { x, y }, ...more });
 const heading = (scope, name) => control(scope, 'heading', name);
 
 async function dismiss(page) {
+  await sheet(page).tap({ trial: true });
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
@@ -170,6 +171,8 @@ test('a room opens its devices, an alarm shows on its floor, and an unplaced dev
 
   await changeDevice(page, 'smoke#2', { smoke: true });
   await expect(control(page, 'radio', 'Loft, Alarm')).toBeVisible();
+  await button(page.getByRole('alert'), /^Smoke detected/).tap();
+  await expect(control(page, 'radio', 'Loft, Alarm')).toBeChecked();
   await button(page, 'Place Kettle').tap();
   await expect(page).toHaveURL(/\/place$/);
 });

@@ -1,5 +1,7 @@
 import type { Point } from '@domaplan/records';
 
+import { distance, subtract } from '@/domain/geometry';
+
 import { boxAround, boxHolds } from './boxes';
 import { type Camera, toScreen } from './camera';
 import type { ValueTag } from './layout';
@@ -14,11 +16,8 @@ export function markerAt(
   { markers, tags }: { markers: readonly Marker[]; tags: readonly ValueTag[] },
   camera: Camera,
 ): Marker | undefined {
-  const fromCentre = (marker: Marker): Point => {
-    const { x, y } = toScreen(camera, marker);
-    return { x: touch.x - x, y: touch.y - y };
-  };
-  const distanceTo = (marker: Marker): number => Math.hypot(fromCentre(marker).x, fromCentre(marker).y);
+  const fromCentre = (marker: Marker): Point => subtract(touch, toScreen(camera, marker));
+  const distanceTo = (marker: Marker): number => distance(touch, toScreen(camera, marker));
   return (
     tags.find((tag) => boxHolds(boxAround(tag.offset, tag), fromCentre(tag.marker)))?.marker ??
     markers.filter((marker) => distanceTo(marker) <= MARKER_REACH).sort((a, b) => distanceTo(a) - distanceTo(b))[0]

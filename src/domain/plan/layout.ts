@@ -1,7 +1,7 @@
 import type { Point } from '@domaplan/records';
 import RBush from 'rbush';
 
-import type { Bounds } from '@/domain/geometry';
+import { type Bounds, boundsOf, centreOf } from '@/domain/geometry';
 
 import { boxAround, boxesMeet, type Size } from './boxes';
 import { type Label, type MeasureText, placeLabel, TYPE, wordingsOf } from './labels';
@@ -33,7 +33,7 @@ const TAG_PADDING = 7;
 const TUCK = 3;
 
 function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: LayoutRequest): void {
-  const { scale, measure } = request;
+  const { scene, scale, measure } = request;
   const width = measure(text, 'value') + 2 * TAG_PADDING;
   const { height } = TYPE.value;
   const across = MARKER_RADIUS - TUCK + width / 2;
@@ -41,8 +41,8 @@ function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: La
   const sides = [
     { x: 0, y: down },
     { x: 0, y: -down },
-    { x: across, y: 0 },
-    { x: -across, y: 0 },
+    // Only inwards, since the screen's edge would cut a tag that stuck out of a fitted plan.
+    { x: marker.x < centreOf(boundsOf(scene.outline)).x ? across : -across, y: 0 },
   ];
   for (const offset of sides) {
     // The box reaches back to the marker's centre: only boxes that hold their anchor are sure to part as the plan grows.

@@ -60,8 +60,11 @@ export function sceneOf(source: SceneSource, floorId: string | null | undefined)
   };
 }
 
+/** Leaves out what has too few corners to draw, as a damaged record may. */
 function largestFirst<T extends Area>(areas: readonly T[]): T[] {
-  return [...areas].sort((a, b) => polygonArea(b.polygon) - polygonArea(a.polygon));
+  return areas
+    .filter(({ polygon }) => polygon.length > 2)
+    .sort((a, b) => polygonArea(b.polygon) - polygonArea(a.polygon));
 }
 
 /** What has outer walls: the house, and each room that stands outside it. */

@@ -10,6 +10,7 @@ import { Sky } from '@/components/ui/sky';
 import { GUTTER, useIsWide } from '@/lib/layout';
 import { useAppNavigation } from '@/lib/navigation';
 
+import { AlarmBanner } from './alarm-banner';
 import { InteractivePlan } from './interactive-plan';
 import { PlanTools, TOOLS_HEIGHT } from './plan-tools';
 import { SelectionPanel } from './selection-panel';
@@ -29,10 +30,13 @@ export function FullscreenPlanScreen(): ReactElement {
     <View className="flex-1 flex-row" style={{ paddingLeft: left, paddingRight: right }}>
       <Sky />
       <View className="flex-1">
-        <InteractivePlan fullscreen plan={plan} />
-        <PlanTools plan={plan}>
-          <RoundButton icon={mdiArrowCollapse} label={t('plan.leaveFullscreen')} onPress={navigation.goBack} />
-        </PlanTools>
+        <AlarmBanner plan={plan} top={top + GUTTER} />
+        <View className="flex-1">
+          <InteractivePlan fullscreen plan={plan} />
+          <PlanTools plan={plan}>
+            <RoundButton icon={mdiArrowCollapse} label={t('plan.leaveFullscreen')} onPress={navigation.goBack} />
+          </PlanTools>
+        </View>
       </View>
       {isWide ? <SelectionPanel plan={plan} top={top + GUTTER} /> : <SelectionSheet plan={plan} />}
     </View>

@@ -12,8 +12,9 @@ import { GAP, useIsWide } from '@/lib/layout';
 import { type TabRoutes, useAppNavigation } from '@/lib/navigation';
 import { useHomeView } from '@/stores/hooks';
 
+import { AlarmBanner } from './alarm-banner';
 import { InteractivePlan } from './interactive-plan';
-import { NextStep, nextStepOf } from './next-step';
+import { NextStep, useNextStep } from './next-step';
 import { PlanTools, TOOLS_HEIGHT } from './plan-tools';
 import { SearchSheet } from './search-sheet';
 import { SelectionPanel } from './selection-panel';
@@ -26,7 +27,7 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
   const name = useHomeView((view) => view.property?.name ?? '');
   const hasDevices = useHomeView((view) => view.devices.length > 0);
   const hasPanel = useIsWide() && hasDevices;
-  const step = useHomeView(nextStepOf);
+  const step = useNextStep();
   const [stepHeight, setStepHeight] = useState(0);
   const [isSearching, setSearching] = useState(false);
   const plan = usePlanBrowser({ bottom: useBottomClearance() + TOOLS_HEIGHT + (step ? stepHeight + GAP : 0) });
@@ -59,6 +60,7 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
     >
       <View className="flex-1 flex-row">
         <View className="flex-1">
+          <AlarmBanner plan={plan} />
           <FavoritesStrip onOpen={plan.openDevice} />
           <View className="flex-1">
             <InteractivePlan plan={plan} />

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTally } from '@/components/devices/use-tally';
 import { FloorSelector } from '@/components/plan/floor-selector';
 import { RoundButton } from '@/components/ui/round-button';
 import { useBottomClearance } from '@/components/ui/screen';
@@ -17,16 +16,6 @@ export const TOOLS_HEIGHT = 46;
 
 const VIEW_ICONS = { house: mdiHomeOutline, property: mdiFitToScreenOutline, fit: mdiImageFilterCenterFocus };
 
-function Floors({ plan }: { plan: PlanBrowser }): ReactElement {
-  const floors = useHomeView((view) => view.floors);
-  const devices = useHomeView((view) => view.devices);
-  const alarmed = useTally(devices, ({ alarm }) =>
-    [...new Set([...alarm].flatMap(({ floorId }) => floorId ?? []))].join(),
-  );
-  const alarms = alarmed === '' ? [] : alarmed.split(',');
-  return <FloorSelector floors={floors} value={plan.floor?.id} onChange={plan.showFloor} alarms={alarms} />;
-}
-
 type PlanToolsProps = {
   plan: PlanBrowser;
   /** Floats above the row of tools. */
@@ -39,13 +28,16 @@ type PlanToolsProps = {
 export function PlanTools({ plan, above, children }: PlanToolsProps): ReactElement {
   const { t } = useTranslation();
   const bottom = useBottomClearance();
-  const hasFloors = useHomeView((view) => view.floors.length > 1);
+  const floors = useHomeView((view) => view.floors);
+  const alarms = plan.alarmed.flatMap(({ floorId }) => floorId ?? []);
   const next = plan.other ?? 'fit';
   return (
     <View style={[styles.foot, { bottom }]}>
       {above}
       <View style={styles.row}>
-        <View style={styles.floors}>{hasFloors && <Floors plan={plan} />}</View>
+        <View style={styles.floors}>
+          <FloorSelector floors={floors} value={plan.floor?.id} onChange={plan.showFloor} alarms={alarms} />
+        </View>
         <KindFilter value={plan.onlyKind} onChange={plan.showOnly} />
         <RoundButton icon={VIEW_ICONS[next]} label={t(`plan.show.${next}`)} onPress={plan.showOther} />
         {children}

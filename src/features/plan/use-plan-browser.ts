@@ -1,4 +1,4 @@
-import type { Floor } from '@domaplan/records';
+import type { Device, Floor } from '@domaplan/records';
 import { useCallback, useState } from 'react';
 
 import { useScene } from '@/components/plan/use-scene';
@@ -7,6 +7,7 @@ import type { Insets } from '@/domain/plan/camera';
 import type { PlanScene } from '@/domain/plan/scene';
 import type { Viewpoint } from '@/domain/plan/viewpoint';
 
+import { useAlarmed } from './use-alarmed';
 import { type Selecting, useSelection } from './use-selection';
 import { useViewpoint, type Viewing } from './use-viewpoint';
 
@@ -15,6 +16,7 @@ export type PlanBrowser = Viewing &
   Selecting & {
     scene: PlanScene;
     floor: Floor | null;
+    alarmed: Device[];
     showFloor: (floorId: string) => void;
     onlyKind: string | undefined;
     showOnly: (kind: string | undefined) => void;
@@ -31,6 +33,7 @@ export function usePlanBrowser(insets: Insets, first?: Viewpoint): PlanBrowser {
     ...selecting,
     scene,
     floor,
+    alarmed: useAlarmed(),
     onlyKind,
     showOnly,
     showFloor: (floorId) => {

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { PlanCamera } from '@/components/plan/use-plan-camera';
 import { useShownFloor } from '@/components/plan/use-shown-floor';
+import { centreOf } from '@/domain/geometry';
 import type { Camera } from '@/domain/plan/camera';
 import { frameAround } from '@/domain/plan/scene';
 import { floorIdOf } from '@/domain/plan/search';
@@ -48,8 +49,7 @@ export function useSelection(camera: PlanCamera): Selecting {
     if (flies || selection.type === 'group') {
       camera.fit(frameAround(points, SURROUNDINGS_METRES[selection.type]), covered);
     } else {
-      const { minX, minY, maxX, maxY } = frameAround(points);
-      camera.reveal({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }, covered);
+      camera.reveal(centreOf(frameAround(points)), covered);
     }
   }, [picked, covered, camera, view]);
 

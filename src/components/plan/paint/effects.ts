@@ -1,6 +1,7 @@
 import type { Point } from '@domaplan/records';
 import { BlendMode, ClipOp, type SkCanvas, Skia, VertexMode } from '@shopify/react-native-skia';
 
+import { clamp } from '@/domain/plan/camera';
 import type { Glow } from '@/domain/plan/glow';
 import type { Ring } from '@/domain/plan/scene';
 import { surveyOf } from '@/domain/plan/survey';
@@ -16,7 +17,7 @@ export type Lighting = { walls: Ring | null; glows: Glow[] };
 
 const FULL_GLOW = 0.66;
 const SPRAY_METRES = 2.2;
-const SMALLEST_SPRAY = 32;
+const SPRAY_POINTS = [32, 52] as const;
 
 function isBox(walls: Ring): boolean {
   const { bounds, squareMetres } = surveyOf(walls);
@@ -73,6 +74,6 @@ export function drawLight(canvas: SkCanvas, lightings: readonly Lighting[]): voi
 }
 
 export function drawSpray(canvas: SkCanvas, origin: Point, { colors, scale }: Sheet): void {
-  const unit = Math.max(SPRAY_METRES, SMALLEST_SPRAY / scale);
+  const unit = clamp(SPRAY_METRES * scale, ...SPRAY_POINTS) / scale;
   drawDisc(canvas, { pattern: 'spray', colors: [colors.tintIrrigation], origin, unit }, scale);
 }

@@ -2,6 +2,7 @@ import type { Feature, Point, Zone } from '@domaplan/records';
 import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
+import { distance, edgesOf, pointAlong } from '@/domain/geometry';
 import { clamp } from '@/domain/plan/camera';
 import { buildingsOf, type PlanScene, type Ring } from '@/domain/plan/scene';
 import { withAlpha } from '@/lib/theme/palette';
@@ -32,11 +33,10 @@ export function drawDisc(canvas: SkCanvas, texture: Texture & { unit: number }, 
 
 /** Planks, stripes and rows run along a zone's longest side. */
 function grainOf(polygon: Ring): { origin: Point; angle: number } {
-  const sides = polygon.map((origin, at) => {
-    const { x, y } = polygon[at + 1] ?? polygon[0] ?? origin;
-    return { origin, angle: Math.atan2(y - origin.y, x - origin.x), length: Math.hypot(x - origin.x, y - origin.y) };
-  });
-  return sides.reduce((longest, side) => (side.length > longest.length ? side : longest));
+  const { from, to } = edgesOf(polygon).reduce((longest, side) =>
+    distance(side.from, side.to) > distance(longest.from, longest.to) ? side : longest,
+  );
+  return { origin: from, angle: Math.atan2(to.y - from.y, to.x - from.x) };
 }
 
 function drawZone(canvas: SkCanvas, { type, polygon }: Zone, { colors, scale }: Sheet): void {
@@ -56,21 +56,14 @@ function drawFences(canvas: SkCanvas, fences: readonly Feature[], { colors, scal
   drawBand(canvas, rails, line(colors.fence, 0.07, [1.2, 3], scale));
   const radius = clamp(0.13 * scale, 1.9, 4.5) / scale;
   const pitch = 2 ** Math.max(1, Math.ceil(Math.log2(CLOSEST_POSTS / scale)));
-  for (const { points } of fences) {
-    points.forEach((from, at) => {
-      const to = points[at + 1] ?? from;
-      const posts = clamp(Math.round(Math.hypot(to.x - from.x, to.y - from.y) / pitch), 1, MOST_POSTS_A_SIDE);
-      for (let post = 0; post < posts; post++) {
-        const share = post / posts;
-        canvas.drawCircle(
-          from.x + (to.x - from.x) * share,
-          from.y + (to.y - from.y) * share,
-          radius,
-          ink(colors.fence),
-        );
-      }
-    });
-  }
+  const posts = fences.flatMap(({ points }) => [
+    ...edgesOf(points, false).flatMap((side) => {
+      const length = clamp(Math.round(distance(side.from, side.to) / pitch), 1, MOST_POSTS_A_SIDE);
+      return Array.from({ length }, (_, post) => pointAlong(side, post / length));
+    }),
+    ...points.slice(-1),
+  ]);
+  for (const { x, y } of posts) canvas.drawCircle(x, y, radius, ink(colors.fence));
 }
 
 export function drawGarden(canvas: SkCanvas, sheet: Sheet): void {
@@ -102,10 +95,12 @@ export function drawFloors(canvas: SkCanvas, { scene, colors, scale }: Sheet): v
   drawBand(canvas, around(scene.roofs), line(colors.roofEdge, 0.08, [1, 3], scale));
 
   const spread = clamp(0.9 * scale, 9, 26) / scale;
-  const cast = buildingsOf(scene).map((ring) => ring.map(({ x, y }) => ({ x: x + spread / 9, y: y + spread / 5 })));
+  const buildings = buildingsOf(scene);
+  const cast = buildings.map((ring) => ring.map(({ x, y }) => ({ x: x + spread / 9, y: y + spread / 5 })));
   drawBand(canvas, around(cast), { color: colors.shadow, width: spread, blur: spread });
 
-  fillRings(canvas, [scene.outline], scene.rooms.length > 0 ? colors.slab : colors.room);
+  const hasRoomsInside = scene.rooms.some(({ polygon }) => !buildings.includes(polygon));
+  fillRings(canvas, [scene.outline], hasRoomsInside ? colors.slab : colors.room);
   const rooms = scene.rooms.map(({ polygon }) => polygon);
   fillRings(canvas, rooms, colors.room);
 }
