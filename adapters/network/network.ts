@@ -20,8 +20,8 @@ export type Network = {
   fetch(url: string, init: RequestInit): Promise<Response>;
   openSocket(url: string, listener: SocketListener, headers?: Record<string, string>): Socket;
   browse(type: ServiceType, onService: (service: Service) => void): Unsubscribe;
-  /** Only in a browser, which may show another origin's picture but not fetch it. Resolves once it has loaded. */
-  preloadImage?: (url: string) => Promise<void>;
+  /** Only in a browser, which may show another origin's pictures but not fetch them: a way to wait until one has loaded. */
+  imageLoaderFor?(origin: string): ((url: string) => Promise<void>) | undefined;
 };
 
 /** Wires up a phone's, a browser's or Node's WebSocket. */

@@ -28,7 +28,10 @@ export async function hubCamera(network: Network, hub: Supervisor<HubSession>, h
       return { uri: session.address + readReply(z.object({ url: hubPath }), stream).url };
     });
 
-  const { lead } = await hub.run((session) => session.group(handle));
-  const stills = httpCameraSource(network, { url: stillAddress, preload: network.preloadImage });
+  const { lead, address } = await hub.run(async (session) => ({
+    ...(await session.group(handle)),
+    address: session.address,
+  }));
+  const stills = httpCameraSource(network, { url: stillAddress, preload: network.imageLoaderFor?.(address) });
   return supports(lead, STREAMS) ? { ...stills, openStream } : stills;
 }

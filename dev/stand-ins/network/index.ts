@@ -15,6 +15,8 @@ const browser: Omit<Network, 'browse'> = {
   openSocket: (url, listener) => listenTo(new WebSocket(url), listener),
 };
 
+const loadImage = (src: string): Promise<void> => Object.assign(new Image(), { src }).decode();
+
 /** Stand-ins for mDNS, for the devices that it announces and for the manufacturer. Any other address is the real one. */
 export function standInNetwork(): Network {
   const [hub, shelly, husqvarna] = [standInHub(), standInShelly(), standInHusqvarna()];
@@ -45,7 +47,7 @@ export function standInNetwork(): Network {
   const routeTo = (url: string): Omit<Network, 'browse'> => (isStandIn(url) ? memory : browser);
   return {
     browse: memory.browse,
-    preloadImage: (src) => Object.assign(new Image(), { src }).decode(),
+    imageLoaderFor: (origin) => (isStandIn(origin) ? undefined : loadImage),
     fetch: (url, init) => routeTo(url).fetch(url, init),
     openSocket: (url, listener, headers) => routeTo(url).openSocket(url, listener, headers),
   };
