@@ -25,7 +25,7 @@ type Wording = Size & { lines: LabelLine[] };
 export type Label = Point & Wording & { area: Area };
 
 /** What a label must stay clear of, in metres. */
-export type Obstacles = { boxes: Bounds[]; rings: readonly Ring[] };
+type Obstacles = { boxes: Bounds[]; rings: readonly Ring[] };
 
 const PADDING: Size = { width: 5, height: 3 };
 const FINEST_MOVE = 5;

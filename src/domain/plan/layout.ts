@@ -1,9 +1,10 @@
 import type { Point } from '@domaplan/records';
 import RBush from 'rbush';
 
-import { type Bounds, boundsOf, centreOf } from '@/domain/geometry';
+import { type Bounds, boundsOf, centreOf, distance } from '@/domain/geometry';
 
 import { boxAround, boxesMeet, type Size } from './boxes';
+import { clamp } from './camera';
 import { type Label, type MeasureText, placeLabel, TYPE, wordingsOf } from './labels';
 import { type Marker, MARKER_RADIUS } from './markers';
 import type { Area, PlanScene, Ring } from './scene';
@@ -14,7 +15,7 @@ export type ValueTag = Size & { marker: Marker; text: string; offset: Point };
 
 export type PlanLayout = { tags: ValueTag[]; labels: Label[] };
 
-export type LayoutRequest = {
+type LayoutRequest = {
   scene: PlanScene;
   scale: number;
   markers: readonly Marker[];
@@ -31,6 +32,13 @@ type Taken = Bounds & { marker?: Marker; tag?: ValueTag };
 const TAG_PADDING = 7;
 /** A tag tucks this far under its marker's edge. */
 const TUCK = 3;
+
+/** For something whose bounds meet the box. A marker is round, and leaves the corners of its bounds free. */
+function reaches({ marker, minX, maxX }: Taken, box: Bounds): boolean {
+  if (!marker) return true;
+  const nearest = { x: clamp(marker.x, box.minX, box.maxX), y: clamp(marker.y, box.minY, box.maxY) };
+  return distance(marker, nearest) <= (maxX - minX) / 2;
+}
 
 function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: LayoutRequest): void {
   const { scene, scale, measure } = request;
@@ -52,7 +60,7 @@ function placeTag(marker: Marker, text: string, taken: RBush<Taken>, request: La
       maxX: marker.x + Math.max(0, offset.x + width / 2) / scale,
       maxY: marker.y + Math.max(0, offset.y + height / 2) / scale,
     };
-    if (taken.search(box).some((other) => other.marker !== marker)) continue;
+    if (taken.search(box).some((other) => other.marker !== marker && reaches(other, box))) continue;
     taken.insert({ ...box, tag: { marker, text, offset, width, height } });
     return;
   }

@@ -26,7 +26,7 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
   const navigation = useAppNavigation();
   const name = useHomeView((view) => view.property?.name ?? '');
   const hasDevices = useHomeView((view) => view.devices.length > 0);
-  const hasPanel = useIsWide() && hasDevices;
+  const isWide = useIsWide();
   const step = useNextStep();
   const [stepHeight, setStepHeight] = useState(0);
   const [isSearching, setSearching] = useState(false);
@@ -44,8 +44,9 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
 
   return (
     <Screen
-      title={name}
-      subtitle={<HomeSummary />}
+      // The rail of a wide window already names the home and sums it up.
+      title={isWide ? (plan.floor?.name ?? name) : name}
+      subtitle={isWide ? undefined : <HomeSummary />}
       leading="menu"
       actions={
         <>
@@ -84,7 +85,7 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
             </PlanTools>
           </View>
         </View>
-        {hasPanel ? <SelectionPanel plan={plan} /> : <SelectionSheet plan={plan} />}
+        {isWide && hasDevices ? <SelectionPanel plan={plan} /> : <SelectionSheet plan={plan} />}
       </View>
       <SearchSheet visible={isSearching} onClose={() => setSearching(false)} onFind={(found) => find(found, true)} />
     </Screen>

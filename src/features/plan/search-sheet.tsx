@@ -33,7 +33,7 @@ function Search({ onFind }: SearchProps): ReactElement {
   const findings = searchPlan(view, query, kindName);
   return (
     // Of one height, so that the field stays put while the list shrinks.
-    <View className="gap-2" style={{ minHeight: height - 140 }}>
+    <View className="gap-2" style={{ minHeight: height * 0.75 }}>
       <SearchField autoFocus label={t('plan.search.field')} value={query} onChangeText={setQuery} />
       <View>
         {findings.slice(0, MOST_SHOWN).map((finding) => {

@@ -2,7 +2,7 @@ import type { Feature, Point, Zone } from '@domaplan/records';
 import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
-import { distance, edgesOf, pointAlong } from '@/domain/geometry';
+import { add, distance, edgesOf, pointAlong } from '@/domain/geometry';
 import { clamp } from '@/domain/plan/camera';
 import { buildingsOf, type PlanScene, type Ring } from '@/domain/plan/scene';
 import { withAlpha } from '@/lib/theme/palette';
@@ -90,13 +90,21 @@ export function drawGarden(canvas: SkCanvas, sheet: Sheet): void {
   }
 }
 
+/** Set off from the light, and with its corners cut, which would otherwise throw sharp rays. */
+function shadowOf(walls: Ring, spread: number): Point[] {
+  return edgesOf(walls).flatMap((wall) => {
+    const cut = Math.min(0.4, spread / 5 / distance(wall.from, wall.to));
+    return [cut, 1 - cut].map((share) => add(pointAlong(wall, share), { x: spread / 9, y: spread / 5 }));
+  });
+}
+
 export function drawFloors(canvas: SkCanvas, { scene, colors, scale }: Sheet): void {
   fillRings(canvas, scene.roofs, colors.roof);
   drawBand(canvas, around(scene.roofs), line(colors.roofEdge, 0.08, [1, 3], scale));
 
   const spread = clamp(0.9 * scale, 9, 26) / scale;
   const buildings = buildingsOf(scene);
-  const cast = buildings.map((ring) => ring.map(({ x, y }) => ({ x: x + spread / 9, y: y + spread / 5 })));
+  const cast = buildings.map((ring) => shadowOf(ring, spread));
   drawBand(canvas, around(cast), { color: colors.shadow, width: spread, blur: spread });
 
   const hasRoomsInside = scene.rooms.some(({ polygon }) => !buildings.includes(polygon));
