@@ -17,13 +17,22 @@ import { Text } from '../ui/text';
 import { useSyncAction } from './use-sync-action';
 import { failureText } from './words';
 
+const QUICK_ANSWER_MS = 2_000;
+
+/** Gives a quick answer the time to arrive, so that no sheet flashes up on the way to the plan. */
+async function join(sync: CloudSync): Promise<boolean> {
+  const isOn = await sync.turnOn();
+  if (isOn) await Promise.race([sync.syncNow(), new Promise((resolve) => setTimeout(resolve, QUICK_ANSWER_MS))]);
+  return isOn;
+}
+
 function JoinSync({ sync }: { sync: CloudSync }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { account, failure, syncedAt } = useStore(sync.state);
   // The sheet covers "Create" until the account has been heard from, since it may hold a property already.
   const [isOpen, setOpen] = useState(account !== null && syncedAt === null);
-  const turnOn = useSyncAction(sync.turnOn, setOpen);
+  const turnOn = useSyncAction(() => join(sync), setOpen);
   const lookAgain = useSyncAction(sync.syncNow);
   const hasLogin = useStore(sync.state, isSignedIn);
   const stage = failure ? 'failed' : syncedAt === null ? 'looking' : 'empty';
