@@ -92,10 +92,10 @@ test('actions are reordered by drag, and leaving asks first; a run names the dev
   await openScenarios(page, { habits: true });
   await button(page, /^Evening/).tap();
   const handleOf = async (name) => ({ ...(await centreOf(button(page, name))), x: 38 });
-  await button(page, /^Sofa lamp/).tap({ trial: true });
-  await (
-    await fingers(page)
-  ).drag(await handleOf(/^Sofa lamp/), await handleOf(/^Bay window/), { holdMs: 400, restMs: 400 });
+  await button(page, /^Sofa lamp/).scrollIntoViewIfNeeded();
+  const { drag } = await fingers(page);
+  await drag(await handleOf(/^Sofa lamp/), await handleOf(/^Bay window/), { holdMs: 400, restMs: 400 });
+  await expect(button(page, /^Remove/).first()).toHaveAccessibleName(/Sofa lamp/);
   await button(page, 'Back').tap();
   await button(sheet(page), 'Keep editing').tap();
   await button(page, 'Save').tap();

@@ -77,5 +77,5 @@ export function editedFields(opened: Draft, draft: Draft, hidden: readonly Actio
   const fields: Partial<Draft> = Object.fromEntries(
     Object.entries(draft).filter(([name, value]) => !dequal(value, opened[name as keyof Draft])),
   );
-  return fields.actions ? { ...fields, actions: [...fields.actions, ...hidden] } : fields;
+  return fields.actions ? { ...fields, actions: withActions(fields.actions, hidden) } : fields;
 }

@@ -52,9 +52,14 @@ function NoBars({ view: { period, today, show, isLoading, isSavedOnly } }: { vie
   if (isLoading) return <Spinner size="large" color="quiet" />;
   return (
     <>
-      <Text className="text-center text-quiet">
+      <Text variant="label" className="text-center">
         {t(isSavedOnly ? 'energy.nothingSaved' : `energy.${period.kind}.empty`)}
       </Text>
+      {period.last >= today && !isSavedOnly && (
+        <Text variant="caption" className="text-center">
+          {t('energy.firstReadings')}
+        </Text>
+      )}
       {period.last < today && (
         <Button
           size="small"
