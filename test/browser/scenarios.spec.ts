@@ -89,13 +89,20 @@ test('a condition typed with a comma fires while it is enabled, silently without
 });
 
 test('actions are reordered by drag, and leaving asks first; a run names the device that failed', async ({ page }) => {
-  await openScenarios(page, { habits: true });
+  // A drag runs on the real clock, so the trigger is switched off instead.
+  await launchWith(page, { habits: true }, '/scenarios');
+  await apply(page, [{ type: 'scenario', id: 'evening', fields: { enabled: false } }]);
+  await setPremium(page);
   await button(page, /^Evening/).tap();
   const handleOf = async (name) => ({ ...(await centreOf(button(page, name))), x: 38 });
   await button(page, /^Sofa lamp/).scrollIntoViewIfNeeded();
   const { drag } = await fingers(page);
-  await drag(await handleOf(/^Sofa lamp/), await handleOf(/^Bay window/), { holdMs: 400, restMs: 400 });
-  await expect(button(page, /^Remove/).first()).toHaveAccessibleName(/Sofa lamp/);
+  const top = await handleOf(/^Bay window/);
+  // The list takes a drag only once it has measured its rows, which nothing on the page shows.
+  await expect(async () => {
+    await drag(await handleOf(/^Sofa lamp/), top, { holdMs: 400, restMs: 400 });
+    await expect(button(page, /^Remove/).first()).toHaveAccessibleName(/Sofa lamp/, { timeout: 1_000 });
+  }).toPass();
   await button(page, 'Back').tap();
   await button(sheet(page), 'Keep editing').tap();
   await button(page, 'Save').tap();
