@@ -1,6 +1,7 @@
 import { HUB_TOKEN } from '../../dev/stand-ins/network/hub';
-import { launchWith, text, visit } from './support/app';
+import { button, launch, launchWith, sheet, text, visit } from './support/app';
 import { addFromHub, test } from './support/hub';
+import { tapMarker } from './support/plan';
 import { expect } from './support/test';
 
 async function openWith(page, hub, names, path = '/devices') {
@@ -25,6 +26,20 @@ async function recordStatuses(page) {
   });
   return () => seen.evaluate((statuses) => [...statuses]);
 }
+
+test('one touch is one call to the hub, and after a reload a change made there arrives', async ({ page, hub }) => {
+  await launchWith(page, { devices: [] });
+  await addFromHub(page, hub, ['Kitchen spots']);
+  await tapMarker(page, 'Kitchen spots');
+  await sheet(page).getByRole('switch').first().tap();
+  await expect(text(sheet(page), /On · 100%/)).toBeVisible();
+
+  await launch(page, '/devices');
+  await expect(button(page, /^Kitchen spots, On/)).toBeVisible();
+  hub.set('light.kitchen_spots', 'on', { brightness: 51 });
+  await expect(text(page, 'On · 20%')).toBeVisible();
+  expect(hub.calls).toEqual([['light.turn_on', 'light.kitchen_spots']]);
+});
 
 test('case C15: a light that was switched off while the app slept shows off, with no touch', async ({ page, hub }) => {
   await page.clock.install();

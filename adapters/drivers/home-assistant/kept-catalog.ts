@@ -8,7 +8,7 @@ import type { HubSocket } from './hub-socket';
 const SETTLE_MS = 500;
 
 /** A catalog that follows the hub. Loading it is costly, so only news of an entity in use brings that about at once. */
-export type KeptCatalog = {
+type KeptCatalog = {
   get(): Catalog;
   reload(): Promise<Catalog>;
   /** Reloads, unless it has only just been loaded. */

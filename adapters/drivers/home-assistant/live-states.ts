@@ -2,7 +2,7 @@ import { asFields, asList, asText, type Fields } from '../../network/loose';
 import type { Entity, EntityState } from './entity';
 import type { HubSocket } from './hub-socket';
 
-export type LiveStates = {
+type LiveStates = {
   /** Resolves once these entities' states are known. The hub pushes their changes from then on. */
   follow(entityIds: readonly string[]): Promise<unknown>;
   /** A followed entity as it is now. */

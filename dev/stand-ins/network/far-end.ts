@@ -14,7 +14,7 @@ export type FarEnd = {
 
 export const jsonReply = (body: unknown, status = 200): FarReply => ({ status, body: JSON.stringify(body) });
 
-export type MemoryNetwork = Network & {
+type MemoryNetwork = Network & {
   /** By host, with its port. */
   hosts: Map<string, FarEnd>;
   /** Replaces all that is announced over mDNS. */

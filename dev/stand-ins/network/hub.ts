@@ -34,7 +34,7 @@ type HubStates = {
   rename(entityId: string, newId: string): void;
 };
 
-export type StandInHub = FarEnd &
+type StandInHub = FarEnd &
   HubStates & {
     /** Every frame received, and of those the service calls, as `[service, entity id, data]`. */
     received: Fields[];

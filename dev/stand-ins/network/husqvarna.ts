@@ -8,7 +8,7 @@ const DAY_S = 86_400;
 
 type Mower = { id: string; attributes: Fields };
 
-export type StandInHusqvarna = FarEnd & {
+type StandInHusqvarna = FarEnd & {
   hosts: Record<string, FarEnd>;
   /** The path of every request, and the actions that were queued. */
   requests: string[];

@@ -20,7 +20,7 @@ type ShellyOptions = {
   results?: Record<string, (params: Fields) => unknown>;
 };
 
-export type StandInShelly = FarEnd & {
+type StandInShelly = FarEnd & {
   /** Every frame received, and of those the commands that were obeyed, as `[method, params]`. */
   received: Fields[];
   calls: unknown[][];
