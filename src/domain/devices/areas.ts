@@ -1,6 +1,6 @@
 import type { Device, Floor, Room, Zone } from '@domaplan/records';
 
-import { labelPoint } from '../geometry';
+import { spreadInside } from '../geometry';
 import { groupBy } from '../group-by';
 import type { Change } from '../records/change';
 import { groundFloor, type HomeView } from '../records/home-view';
@@ -39,13 +39,16 @@ export function furnishedAreas({ floors, rooms, zones, devices }: Layout): Furni
   );
 }
 
-/** The marker goes along. Without an area it stays where it is. */
+/** The marker goes along, to a free spot. Without an area it stays where it is. */
 export function moveToArea(view: HomeView, { id }: Device, area: Area | undefined): Change[] {
   if (!area) return [{ type: 'device', id, fields: { roomId: null, zoneId: null } }];
   const place =
     'floorId' in area
       ? { floorId: area.floorId, roomId: area.id, zoneId: null }
       : { floorId: groundFloor(view.floors)?.id ?? null, roomId: null, zoneId: area.id };
-  const position = labelPoint(area.polygon);
+  const taken = view.devices.flatMap(
+    (other) => (other.id !== id && areaIdOf(other) === area.id && other.position) || [],
+  );
+  const [position = null] = spreadInside(area.polygon, 1, taken);
   return [{ type: 'device', id, fields: { ...place, position } }];
 }
