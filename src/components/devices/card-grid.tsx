@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { columnsFor } from '@/lib/layout';
@@ -28,7 +28,7 @@ type CardGridProps<T> = {
   sections: readonly CardSection<T>[];
   renderCard: (item: T) => ReactElement;
   /** When it changes, as with a new filter, the list starts again from its top. */
-  topic?: unknown;
+  topic?: string;
   header?: ReactElement;
   empty: ReactElement;
 };
@@ -39,8 +39,6 @@ export function CardGrid<T>({ sections, renderCard, topic, header, empty }: Card
   const [width, setWidth] = useState(0);
   const columns = columnsFor(width, MIN_CARD_WIDTH[width < TABLET_FROM ? 'phone' : 'tablet']);
   const lines = useMemo(() => linesOf(sections, columns), [sections, columns]);
-  const list = useRef<FlashListRef<Line<T>>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
 
   function renderLine({ item: { title, note, cards } }: { item: Line<T> }): ReactElement {
     if (!cards) {
@@ -71,7 +69,7 @@ export function CardGrid<T>({ sections, renderCard, topic, header, empty }: Card
     <View className="flex-1" onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
       {width > 0 && (
         <FlashList
-          ref={list}
+          key={`${topic}/${lines.length === 0}`}
           data={lines}
           renderItem={renderLine}
           keyExtractor={(line) => line.key}

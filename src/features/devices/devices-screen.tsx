@@ -1,6 +1,6 @@
 import type { Device } from '@domaplan/records';
 import { mdiClose, mdiLightbulbGroupOutline, mdiMagnify, mdiPlus } from '@mdi/js';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinFacts } from '@/components/controls/words';
@@ -37,11 +37,9 @@ export function DevicesScreen(): ReactElement {
   const [isSearching, setSearching] = useState(false);
   const [filter, setFilter] = useState(NO_FILTER);
   const change = (changed: Partial<DeviceFilter>): void => setFilter((current) => ({ ...current, ...changed }));
-  // Typing stays quick while a long list catches up.
-  const applied = useDeferredValue(filter);
   const sections = useMemo(
-    () => deviceSections({ devices, areas, noAreaTitle: t('devices.noArea') }, applied),
-    [devices, areas, applied, t],
+    () => deviceSections({ devices, areas, noAreaTitle: t('devices.noArea') }, filter),
+    [devices, areas, filter, t],
   );
   const hasDevices = devices.length > 0;
 
@@ -90,7 +88,7 @@ export function DevicesScreen(): ReactElement {
         />
       )}
       {hasDevices && <DeviceFilters devices={devices} areas={areas} filter={filter} onChange={change} />}
-      <DeviceGrid sections={sections} topic={applied} empty={empty} />
+      <DeviceGrid sections={sections} topic={JSON.stringify(filter)} empty={empty} />
     </Screen>
   );
 }

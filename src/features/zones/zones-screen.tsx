@@ -33,7 +33,7 @@ export function ZonesScreen(): ReactElement {
     rooms > 0 && t('devices.zones.rooms', { count: rooms }),
     zones > 0 && t('devices.zones.zones', { count: zones }),
   ]);
-  const draw = (): void => navigation.navigate('Editor');
+  const draw = (): void => navigation.navigate('Editor', { tool: 'room' });
 
   return (
     <Screen
