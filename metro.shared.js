@@ -8,6 +8,7 @@ const fromCwd = (file) => path.relative(process.cwd(), path.join(__dirname, file
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  config.resolver.blockList = [config.resolver.blockList, /\/test-results\//].flat();
   return withUniwindConfig(config, {
     cssEntryFile: fromCwd('src/global.css'),
     dtsFile: fromCwd('src/uniwind-types.d.ts'),

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
@@ -53,7 +53,7 @@ export function RootNavigator({ extraScreens }: { extraScreens: ExtraScreens }):
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <DemoFrame>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {hasProperty ? (
               <Stack.Group navigationKey={instanceId}>
@@ -95,7 +95,7 @@ export function RootNavigator({ extraScreens }: { extraScreens: ExtraScreens }):
           <UpgradeSheet />
           <PropertyChoiceSheet />
           <ConfirmHost />
-        </BottomSheetModalProvider>
+        </PortalProvider>
         <ToastHost />
       </DemoFrame>
     </NavigationContainer>

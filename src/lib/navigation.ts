@@ -44,9 +44,13 @@ export function useAppNavigation(): AppNavigation {
 
 /** Closes whatever lies above the dashboard, and shows one of its tabs. */
 export function showTab<Name extends keyof TabRoutes>(
-  navigation: Pick<AppNavigation, 'popTo'>,
+  navigation: Pick<AppNavigation, 'navigate'>,
   screen: Name,
   params?: TabRoutes[Name],
 ): void {
-  navigation.popTo('Dashboard', { screen: 'Tabs', params: { screen, params } as NavigatorScreenParams<TabRoutes> });
+  navigation.navigate(
+    'Dashboard',
+    { screen: 'Tabs', params: { screen, params } as NavigatorScreenParams<TabRoutes> },
+    { pop: true },
+  );
 }

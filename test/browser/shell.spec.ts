@@ -1,5 +1,6 @@
 import { button, control, launch, launchWith, sheet, stored, tab, TABLET, text, visit } from './support/app';
 import { expect, test } from './support/test';
+import { centreOf, fingers } from './support/touch';
 
 /** Everything in storage but the cache of device states, which the owner's own home keeps writing. */
 const storage = (page) =>
@@ -86,6 +87,31 @@ test('the drawer of a phone becomes a rail in a wide window', async ({ page }) =
   await page.setViewportSize(TABLET);
   await expect(page.getByRole('tab')).toHaveCount(8);
   await expect(button(page, 'Menu')).toBeHidden();
+});
+
+test('a sheet closes at any moment of its opening, by its backdrop and by a swipe, and opens again', async ({
+  page,
+}) => {
+  await launchWith(page, { devices: [] }, '/settings');
+  const opener = button(page, /^Language/);
+  for (const delay of [0, 20, 60, 150]) {
+    await opener.evaluate(async (element, ms) => {
+      element.click();
+      while (!document.querySelector('[role=dialog]')) await new Promise((resolve) => setTimeout(resolve));
+      await new Promise((resolve) => setTimeout(resolve, ms));
+      document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+    }, delay);
+    await expect(sheet(page)).toBeHidden();
+  }
+  await opener.tap();
+  await button(page, 'Dismiss').tap({ position: { x: 20, y: 20 } });
+  await expect(sheet(page)).toBeHidden();
+  await opener.tap();
+  await button(page, 'Close').tap({ trial: true });
+  const { x, y } = await centreOf(control(sheet(page), 'heading', 'Language'));
+  await (await fingers(page)).drag({ x, y: y - 30 }, { x, y: y + 300 });
+  await expect(sheet(page)).toBeHidden();
+  await choose(page, /^Language/, 'English');
 });
 
 test('a property keeps any name as text, refuses a long one, and is deleted only after a question', async ({

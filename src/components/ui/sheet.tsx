@@ -1,12 +1,21 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { mdiClose } from '@mdi/js';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,32 +70,30 @@ function Grabber(): ReactElement {
   );
 }
 
-function PresentedSheet({
-  visible,
-  onClose,
-  onGone,
-  title,
-  bare,
-  onLayout,
-  children,
-}: SheetProps & { onGone: () => void }): ReactElement {
+function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const modal = useRef<BottomSheetModal>(null);
+  const sheet = useRef<BottomSheet>(null);
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   useBackPress(visible, onClose);
+  // The animation keeps the callback that it started with, which must not close a later opening.
+  const whenClosed = useRef<() => void>(undefined);
   useEffect(() => {
-    if (visible) modal.current?.present();
-    else modal.current?.dismiss();
+    whenClosed.current = visible ? onClose : undefined;
+    return () => (whenClosed.current = undefined);
+  });
+  const reportClosed = useCallback(() => whenClosed.current?.(), []);
+  useEffect(() => {
+    if (!visible) sheet.current?.forceClose();
   }, [visible]);
 
   return (
-    <BottomSheetModal
-      ref={modal}
+    <BottomSheet
+      ref={sheet}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      stackBehavior="push"
+      enablePanDownToClose
       animationConfigs={MOTION}
       topInset={top}
       maxDynamicContentSize={height - top - 48}
@@ -98,7 +105,7 @@ function PresentedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Grabber}
-      onDismiss={onGone}
+      onClose={reportClosed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -121,19 +128,18 @@ function PresentedSheet({
           <InsideSheet value>{children}</InsideSheet>
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
   );
 }
 
-/** A bottom sheet as tall as its content. It costs nothing while hidden, and keeps its last content as it leaves. */
+/**
+ * A bottom sheet as tall as its content. It costs nothing while hidden, and keeps its last content as it leaves.
+ * React alone decides how long it is mounted: the library's modal stays for good when dismissed as it opens.
+ */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { visible } = props;
-  // Each opening is a new modal, so that one that is still leaving cannot close its successor.
-  const [shown, setShown] = useState<{ opening: number; visible: boolean; props: SheetProps | null }>({
-    opening: 0,
-    visible: false,
-    props: null,
-  });
+  const id = useId();
+  const [shown, setShown] = useState({ opening: 0, visible: false, props: null as SheetProps | null });
   if (visible !== shown.visible || (visible && props !== shown.props)) {
     setShown({
       opening: shown.opening + Number(visible && !shown.visible),
@@ -141,16 +147,18 @@ export function Sheet(props: SheetProps): ReactElement | null {
       props: visible ? props : shown.props,
     });
   }
-  const latest = useRef(shown);
+  const isLeaving = !visible && shown.props !== null;
   useEffect(() => {
-    latest.current = shown;
-  });
-  if (!shown.props) return null;
+    if (!isLeaving) return;
+    const timer = setTimeout(() => setShown((current) => ({ ...current, props: null })), MOTION.duration);
+    return () => clearTimeout(timer);
+  }, [isLeaving]);
 
-  const onGone = (): void => {
-    if (latest.current.opening !== shown.opening) return;
-    if (latest.current.visible) latest.current.props?.onClose();
-    setShown((current) => ({ ...current, props: null }));
-  };
-  return <PresentedSheet key={shown.opening} {...shown.props} visible={visible} onGone={onGone} />;
+  return (
+    shown.props && (
+      <Portal>
+        <PresentedSheet key={`${id}/${shown.opening}`} {...shown.props} visible={visible} />
+      </Portal>
+    )
+  );
 }
