@@ -135,7 +135,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
       limits.set(limitsOf(options, canvas));
       if (isUnmoved || hasTurned) {
         glide = undefined;
-        view.set(fitted(lastFit?.bounds ?? options.start ?? options.bounds));
+        view.set(fitted(isUnmoved && lastFit ? lastFit.bounds : (options.start ?? options.bounds)));
       }
       size.set(canvas);
     },

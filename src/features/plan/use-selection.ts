@@ -34,18 +34,21 @@ export function useSelection(camera: PlanCamera): Selecting {
   const [picked, setPicked] = useState<Picked | null>(null);
   const [covered, setCovered] = useState(0);
   const exists = useHomeView((home) => picked !== null && stillExists(home, picked.selection));
-  const cameFrom = useRef<Camera | null>(null);
+  const cameFrom = useRef<{ view: Camera; leftForSheet: boolean } | null>(null);
 
   useEffect(() => {
     if (!picked) {
-      if (cameFrom.current) camera.glideTo(cameFrom.current);
+      // Beside a panel the owner may have moved on, and the view stays.
+      if (cameFrom.current?.leftForSheet) camera.glideTo(cameFrom.current.view);
       cameFrom.current = null;
       return;
     }
     const { selection, flies } = picked;
     const points = pointsOf(view.getState(), selection);
     if (!points[0]) return;
-    cameFrom.current = flies || covered === 0 ? null : (cameFrom.current ?? camera.destination());
+    cameFrom.current = flies
+      ? null
+      : { view: cameFrom.current?.view ?? camera.destination(), leftForSheet: covered > 0 };
     if (flies || selection.type === 'group') {
       camera.fit(frameAround(points, SURROUNDINGS_METRES[selection.type]), covered);
     } else {
