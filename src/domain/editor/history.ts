@@ -9,16 +9,17 @@ export function canRedo({ undoneDrafts, future }: EditorState): boolean {
   return undoneDrafts.length > 0 || future.length > 0;
 }
 
+/** A step that is refused, say because another phone deleted its room, is dropped so as not to block the rest. */
 function travel({ state, apply, view }: Workbench, from: 'past' | 'future', to: 'past' | 'future'): void {
   const current = state.getState();
   const step = current[from].at(-1);
-  const changes = step && apply(step.changes);
-  if (!step || !changes) return;
+  if (!step) return;
+  const changes = apply(step.changes);
   state.setState({
     ...AT_REST,
     ...(view().floors.some(({ id }) => id === step.floorId) && { floorId: step.floorId }),
+    ...(changes && { [to]: [...current[to], { ...step, changes }] }),
     [from]: current[from].slice(0, -1),
-    [to]: [...current[to], { ...step, changes }],
   });
 }
 

@@ -33,11 +33,10 @@ export function locate(
 }
 
 /** A free spot in a room or zone, for an owner who picks it from a list. */
-export function placeInArea(view: HomeView, areaId: string): Place | null {
-  const area = view.areaById.get(areaId);
-  const floorId = area && ('floorId' in area ? area.floorId : groundFloor(view.floors)?.id);
+export function placeInArea(view: HomeView, area: Room | Zone): Place | null {
+  const floorId = 'floorId' in area ? area.floorId : groundFloor(view.floors)?.id;
   const taken = view.devices.flatMap((device) => (device.floorId === floorId && device.position) || []);
-  const [position] = area ? spreadInside(area.polygon, 1, taken) : [];
-  if (!area || !floorId || !position) return null;
-  return { floorId, position, roomId: 'floorId' in area ? areaId : null, zoneId: 'floorId' in area ? null : areaId };
+  const [position] = spreadInside(area.polygon, 1, taken);
+  if (!floorId || !position) return null;
+  return { floorId, position, roomId: 'floorId' in area ? area.id : null, zoneId: 'floorId' in area ? null : area.id };
 }

@@ -78,12 +78,13 @@ export function createWorkbench({ start, ...options }: WorkbenchOptions): Workbe
   }
 
   function faultIn(changed: readonly Shape[]): Fault | null {
-    for (const shape of changed) {
-      const problem = shapeProblem(shape);
-      const at = problem?.at ?? state.getState().cursor ?? shape.points[0] ?? null;
-      if (problem || isInsideOut(shape)) return { kind: problem?.kind ?? 'crossesItself', at, shape: shape.kind };
-    }
-    return null;
+    const shape = changed.find((each) => shapeProblem(each) ?? isInsideOut(each));
+    if (!shape) return null;
+    const { cursor, corner } = state.getState();
+    const problem = shapeProblem(shape);
+    // Unless one was being removed, too few corners means that two sides have met.
+    const kind = !problem || (problem.kind === 'tooFewPoints' && !corner) ? 'crossesItself' : problem.kind;
+    return { kind, at: problem?.at ?? cursor ?? corner ?? shape.points[0] ?? null, shape: shape.kind };
   }
 
   function commit(changes: readonly Change[]): boolean {

@@ -1,4 +1,3 @@
-import { mdiFormatListBulleted } from '@mdi/js';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
@@ -6,11 +5,10 @@ import type { View } from 'react-native';
 import { FloorSelector } from '@/components/plan/floor-selector';
 import { useShownFloor } from '@/components/plan/use-shown-floor';
 import { Button } from '@/components/ui/button';
-import { ChoiceSheet } from '@/components/ui/choice-sheet';
-import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { placeInArea } from '@/domain/editor/locate';
 import { containsPoint } from '@/domain/geometry';
+import type { Area } from '@/domain/plan/scene';
 import { areaOf } from '@/domain/records/home-view';
 import { type ScreenProps, showTab } from '@/lib/navigation';
 import { useDevice, useHome } from '@/stores/hooks';
@@ -21,6 +19,7 @@ import { useFraming } from './board/use-framing';
 import { CarriedDevice } from './parts/carried-device';
 import { Dock, ViewButtons } from './parts/dock';
 import { HintCard } from './parts/hint-card';
+import { AreaPicker } from './sheets/area-picker';
 import { useStudio } from './studio';
 
 const GARDEN_KINDS = ['irrigation', 'mower', 'spa'];
@@ -45,30 +44,28 @@ export function PlaceDeviceScreen({ navigation, route }: ScreenProps<'PlaceDevic
     : GARDEN_KINDS.includes(first?.kind ?? '');
   const { camera, toggle } = useFraming(scene, isOutdoors ? 'property' : 'house');
   const [surface, setSurface] = useState<View | null>(null);
-  const [isListing, setListing] = useState(false);
   const device = saved && view.deviceById.get(deviceId);
   useEffect(() => {
     if (!saved) navigation.goBack();
   }, [saved, navigation]);
   if (!device) return null;
 
-  const floorName = (floorId: string | null): string | undefined => view.floors.find(({ id }) => id === floorId)?.name;
+  const floor = view.floors.find(({ id }) => id === device.floorId);
   const area = areaOf(view, device);
-  const areas = [...view.areaById.values()].map((each) => ({
-    value: each.id,
-    label: each.name,
-    detail: 'floorId' in each ? floorName(each.floorId) : t(`editor.zones.${each.type}`),
-  }));
   const isHere = board.subject !== undefined;
+
+  function placeIn(picked: Area): void {
+    const place = placeInArea(view, picked);
+    if (!place || !studio.commit([{ type: 'device', id: deviceId, fields: place }])) return;
+    studio.showFloor(place.floorId);
+    camera.reveal(place.position);
+  }
+
   return (
     <Screen
       title={t('editor.place.title')}
       subtitle={device.name}
-      actions={
-        areas.length > 0 && (
-          <RoundButton icon={mdiFormatListBulleted} label={t('editor.place.choose')} onPress={() => setListing(true)} />
-        )
-      }
+      actions={<AreaPicker view={view} value={area} onPick={placeIn} />}
     >
       <DrawingBoard ref={setSurface} studio={studio} board={board} camera={camera} />
       <Dock>
@@ -76,7 +73,7 @@ export function PlaceDeviceScreen({ navigation, route }: ScreenProps<'PlaceDevic
           <FloorSelector floors={view.floors} value={state.floorId} onChange={studio.showFloor} />
         </ViewButtons>
         <HintCard
-          title={isHere ? [area?.name, floorName(device.floorId)].filter(Boolean).join(' · ') : t('editor.place.where')}
+          title={isHere ? [area?.name, floor?.name].filter(Boolean).join(' · ') : t('editor.place.where')}
           hint={t(isHere ? 'editor.hints.placed' : 'editor.hints.place')}
           leading={<CarriedDevice deviceId={deviceId} finger={studio.finger} camera={camera} surface={surface} />}
         />
@@ -90,19 +87,6 @@ export function PlaceDeviceScreen({ navigation, route }: ScreenProps<'PlaceDevic
           }
         />
       </Dock>
-      <ChoiceSheet
-        visible={isListing}
-        title={t('editor.place.choose')}
-        options={areas.sort((a, b) => a.label.localeCompare(b.label))}
-        value={area?.id}
-        onClose={() => setListing(false)}
-        onChoose={(areaId) => {
-          const place = placeInArea(view, areaId);
-          if (!place || !studio.commit([{ type: 'device', id: deviceId, fields: place }])) return;
-          studio.showFloor(place.floorId);
-          camera.reveal(place.position);
-        }}
-      />
     </Screen>
   );
 }

@@ -11,6 +11,16 @@ export const board = (page) => page.getByTestId('drawing-board').filter({ visibl
 export const pickTool = (page, name) => control(page, 'radio', name).tap();
 export const sheetsGone = (page) => expect(page.getByRole('dialog')).toHaveCount(0);
 
+/** A glide of the view is timed, so it is over in the first frame after its 280 ms. */
+export const glideEnds = (page) =>
+  page.evaluate(async () => {
+    const frame = () => new Promise(requestAnimationFrame);
+    await frame();
+    const start = await frame();
+    while ((await frame()) < start + 320);
+    await frame();
+  });
+
 /** Fingers that take places in metres, on a board whose view fits these points. */
 export async function fingersOnPlan(page, fitted, insets = EDITOR_INSETS) {
   // Hovering waits until the board is laid out, and nothing covers it.

@@ -4,4 +4,4 @@ import type { Insets } from '@/domain/plan/camera';
 export const EDITOR_INSETS = { top: 16, right: 10, bottom: 204, left: 10 } satisfies Insets;
 
 /** Room for the lengths around an outline. */
-export const SETUP_INSETS: Insets = { top: 30, right: 14, bottom: 40, left: 14 };
+export const SETUP_INSETS: Insets = { top: 24, right: 14, bottom: 64, left: 14 };

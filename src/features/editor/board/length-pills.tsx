@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { isClosed, isDrawnKind } from '@/domain/editor/shapes';
 import { formOf } from '@/domain/editor/starting-shapes';
-import { numberedWalls, outwardOf, type Wall } from '@/domain/editor/walls';
-import { distance, pointAlong } from '@/domain/geometry';
+import { numberedWalls, outwardOf, TOLERANCE, type Wall } from '@/domain/editor/walls';
+import { boundsOf, centreOf, distance, dot, pointAlong, scaled, subtract } from '@/domain/geometry';
 import { toScreen } from '@/domain/plan/camera';
+import { houseBounds } from '@/domain/plan/scene';
 
 import { metres } from '../words';
 import type { Board } from './use-board';
@@ -23,15 +24,24 @@ const MOST_PILLS = 24;
 
 type PillProps = { camera: PlanCamera; wall: Wall; onPress?: (wall: Wall) => void };
 
+/** The two lengths at an inward corner would meet, so the second goes on the other side of its wall. */
+function startsInNotch(wall: Wall): boolean {
+  const before = isClosed(wall.shape.kind) ? wall.shape.points.at(wall.index - 1) : undefined;
+  return before !== undefined && dot(subtract(before, wall.from), outwardOf(wall)) > TOLERANCE;
+}
+
 function LengthPill({ camera: { view, size }, wall, onPress }: PillProps): ReactElement {
   const { t } = useTranslation();
   const length = distance(wall.from, wall.to);
   const middle = pointAlong(wall, 0.5);
-  const outward = outwardOf(wall);
+  const outward = scaled(outwardOf(wall), startsInNotch(wall) ? -1 : 1);
+  const offCentre = pointAlong(wall, wall.from.y < wall.to.y ? 0.25 : 0.75);
   const place = useAnimatedStyle(() => {
-    const { x, y } = toScreen(view.get(), middle);
+    const { width } = size.get();
     const away = { x: outward.x * (PILL.width / 2 + CLEARANCE), y: outward.y * (PILL.height / 2 + CLEARANCE) };
-    const fitsOutside = Math.abs(x + away.x - size.get().width / 2) < (size.get().width - PILL.width) / 2;
+    const fitsOutside = Math.abs(toScreen(view.get(), middle).x + away.x - width / 2) < (width - PILL.width) / 2;
+    // Inside, the middle is taken by the room's name.
+    const { x, y } = toScreen(view.get(), fitsOutside ? middle : offCentre);
     const side = fitsOutside ? 1 : -1;
     return {
       display: length * view.get().scale < SHORTEST_WALL ? 'none' : 'flex',
@@ -62,12 +72,14 @@ function LengthPill({ camera: { view, size }, wall, onPress }: PillProps): React
   );
 }
 
-function measuredWalls({ subject, isDrawing, state }: Board): Wall[] {
-  if (!subject || !isDrawnKind(subject.kind) || state.doomed) return [];
+function measuredWalls({ subject, isDrawing, state: { cursor, doomed }, scene }: Board): Wall[] {
+  if (!subject || !isDrawnKind(subject.kind) || doomed) return [];
   const walls = numberedWalls(subject);
-  // Opposite sides say the same. While it is dragged out, the finger covers the last two.
-  if (formOf(subject.points) === 'rectangle' && isClosed(subject.kind) && (!isDrawing || state.cursor)) {
-    return walls.filter(({ index }) => (isDrawing ? index % 3 === 0 : index > 1));
+  if (isClosed(subject.kind) && formOf(subject.points) === 'rectangle' && (!isDrawing || cursor)) {
+    // Opposite sides say the same. Those that show are clear of the drawing finger, or of the screen's edge.
+    if (isDrawing) return walls.filter(({ index }) => index % 3 === 0);
+    const inwards = Math.sign(centreOf(houseBounds(scene)).x - centreOf(boundsOf(subject.points)).x) || -1;
+    return walls.filter((wall) => dot(outwardOf(wall), { x: inwards, y: 1 }) > 0);
   }
   return (isDrawing && isClosed(subject.kind) ? walls.slice(0, -1) : walls)
     .sort((a, b) => distance(b.from, b.to) - distance(a.from, a.to))

@@ -4,10 +4,10 @@ import {
   mdiDraw,
   mdiMapMarkerOffOutline,
   mdiMinus,
+  mdiMinusCircleOutline,
   mdiPencilOutline,
   mdiPlus,
   mdiTrashCanOutline,
-  mdiVectorPointMinus,
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function ShapeActions({ studio, board, onRename }: ShapeActionsProps): Re
   if (state.corner) {
     return (
       <RoundButton
-        icon={mdiVectorPointMinus}
+        icon={mdiMinusCircleOutline}
         tone="danger"
         label={t('editor.removeCorner')}
         onPress={studio.removeCorner}

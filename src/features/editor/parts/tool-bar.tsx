@@ -45,7 +45,10 @@ export function ToolBar({ value, onChange }: { value: ToolName; onChange: (tool:
             aria-checked={selected}
             label={label}
             onPress={() => onChange(tool)}
-            className={twMerge('flex-1 items-center justify-center gap-1 rounded-full', selected && 'bg-ink')}
+            className={twMerge(
+              'min-w-11 grow items-center justify-center gap-0.5 rounded-full px-1.5 pb-1',
+              selected && 'bg-ink',
+            )}
           >
             <Icon path={icon} color={selected ? 'onInk' : 'ink'} />
             <Text

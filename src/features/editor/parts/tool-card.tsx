@@ -5,8 +5,11 @@ import type { View } from 'react-native';
 import { useAddDevice } from '@/components/devices/use-add-device';
 import type { PlanCamera } from '@/components/plan/use-plan-camera';
 import { Button } from '@/components/ui/button';
+import { boundsOf, grownBounds } from '@/domain/geometry';
+import type { Area } from '@/domain/plan/scene';
 
 import type { Board } from '../board/use-board';
+import { AreaPicker } from '../sheets/area-picker';
 import type { Studio } from '../studio';
 import { metres, shapeName, sizeOf } from '../words';
 import { CarriedDevice } from './carried-device';
@@ -14,6 +17,9 @@ import { DeviceTray } from './device-tray';
 import { HintCard } from './hint-card';
 import { hintFor } from './hints';
 import { ShapeActions } from './shape-actions';
+
+/** Metres shown around an area that was picked by its name. */
+const SURROUNDINGS = 3;
 
 type ToolCardProps = { studio: Studio; board: Board; camera: PlanCamera; surface: View | null; onRename: () => void };
 
@@ -42,6 +48,19 @@ export function ToolCard({ studio, board, camera, surface, onRename }: ToolCardP
     );
   }
 
+  function select(area: Area): void {
+    if ('floorId' in area) studio.showFloor(area.floorId);
+    studio.pickTool('select', { kind: 'floorId' in area ? 'room' : 'zone', id: area.id });
+    camera.fit(grownBounds(boundsOf(area.polygon), SURROUNDINGS));
+  }
+  function actions(): ReactElement {
+    if (tool === 'select' && !subject) return <AreaPicker view={view} tone="sunken" onPick={select} />;
+    if (tool === 'device' && view.devices.length === 0) {
+      return <Button size="small" label={t('common.add')} onPress={addDevice} />;
+    }
+    return <ShapeActions studio={studio} board={board} onRename={onRename} />;
+  }
+
   const idleTitle = t(
     tool === 'select' || tool === 'reshape' || tool === 'place' ? 'editor.title' : `editor.shapes.${tool}`,
   );
@@ -53,13 +72,7 @@ export function ToolCard({ studio, board, camera, surface, onRename }: ToolCardP
       size={fault && (board.isDrawing || cursor) ? null : size}
       hint={hintFor(board)}
       fault={fault}
-      actions={
-        tool === 'device' && view.devices.length === 0 ? (
-          <Button size="small" label={t('common.add')} onPress={addDevice} />
-        ) : (
-          <ShapeActions studio={studio} board={board} onRename={onRename} />
-        )
-      }
+      actions={actions()}
     >
       {tray}
     </HintCard>
