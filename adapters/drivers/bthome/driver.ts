@@ -24,7 +24,11 @@ export function openSensors(radio: Radio, sensors: Map<string, Sensor>): DeviceD
   const scanner = createScanner(radio, sensors);
   const calls = createOpenCalls();
   const subscriptions = new Set<Unsubscribe>();
-  const nearby = (): FoundDevice[] => [...sensors.values()].filter(isFresh).flatMap(devicesOf);
+  const nearby = (): FoundDevice[] =>
+    [...sensors.values()]
+      .filter(isFresh)
+      .sort((a, b) => (a.id < b.id ? -1 : 1))
+      .flatMap(devicesOf);
 
   function hear<T>(
     listen: (resolve: (value: T) => void, reject: (error: DriverFailure) => void) => ScanListener,

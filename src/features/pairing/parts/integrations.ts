@@ -1,0 +1,17 @@
+import type { Integration } from '@domaplan/records';
+import { mdiBluetooth, mdiCloudKeyOutline, mdiHomeVariant, mdiWifi } from '@mdi/js';
+
+import type { ColorRole } from '@/lib/theme/palette';
+
+export type Emblem = { icon: string; tint: ColorRole };
+
+export const INTEGRATION_EMBLEMS: Record<Integration, Emblem> = {
+  lan: { icon: mdiWifi, tint: 'accent' },
+  bluetooth: { icon: mdiBluetooth, tint: 'tintIrrigation' },
+  homeFramework: { icon: mdiHomeVariant, tint: 'tintLight' },
+  vendorCloud: { icon: mdiCloudKeyOutline, tint: 'tintShutter' },
+};
+
+export function driverEmblem({ icon, integration }: { icon: string; integration: Integration }): Emblem {
+  return { icon, tint: INTEGRATION_EMBLEMS[integration].tint };
+}
