@@ -95,14 +95,12 @@ test('actions are reordered by drag, and leaving asks first; a run names the dev
   await setPremium(page);
   await button(page, /^Evening/).tap();
   const handleOf = async (name) => ({ ...(await centreOf(button(page, name))), x: 38 });
-  await button(page, /^Sofa lamp/).scrollIntoViewIfNeeded();
+  // The list takes a drag only once it has measured its rows and placed each one itself.
+  const placedRows = page.locator('[style*="position: absolute"]', { hasNotText: 'Add action' });
+  await expect(button(placedRows, /^Remove/)).toHaveCount(3);
   const { drag } = await fingers(page);
-  const top = await handleOf(/^Bay window/);
-  // The list takes a drag only once it has measured its rows, which nothing on the page shows.
-  await expect(async () => {
-    await drag(await handleOf(/^Sofa lamp/), top, { holdMs: 400, restMs: 400 });
-    await expect(button(page, /^Remove/).first()).toHaveAccessibleName(/Sofa lamp/, { timeout: 1_000 });
-  }).toPass();
+  await drag(await handleOf(/^Sofa lamp/), await handleOf(/^Bay window/), { holdMs: 400, restMs: 400 });
+  await expect(button(page, /^Remove/).first()).toHaveAccessibleName(/Sofa lamp/);
   await button(page, 'Back').tap();
   await button(sheet(page), 'Keep editing').tap();
   await button(page, 'Save').tap();
