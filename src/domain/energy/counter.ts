@@ -18,7 +18,7 @@ export const counterSchema = z.object({
 });
 
 type Sample = z.infer<typeof sampleSchema>;
-export type Counter = z.infer<typeof counterSchema>;
+type Counter = z.infer<typeof counterSchema>;
 
 function follows(earlier: Sample, later: Sample): boolean {
   const hasFallen = earlier.kWh > 0 && later.kWh < earlier.kWh * RESET_BELOW;

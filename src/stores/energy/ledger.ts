@@ -11,7 +11,7 @@ const KEPT_MS = 2 * 366 * DAY_MS;
 const monthSchema = z.array(energyDaySchema);
 
 /** One monitor's daily totals on this phone. Reading a period costs the same however much is kept. */
-export type Ledger = {
+type Ledger = {
   /** Each of these days as it is kept, or else as it was given. */
   fill(blanks: readonly EnergyDay[]): EnergyDay[];
   keep(days: readonly EnergyDay[]): void;
