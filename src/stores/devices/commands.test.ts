@@ -143,7 +143,7 @@ describe('a device', () => {
     await after(295_000);
     expect(live()).toMatchObject({ status: 'online', values: { open: false } });
     await after(5_000);
-    expect(live().status).toBe('offline');
+    expect(live()).toMatchObject({ status: 'offline', updatedAt: Date.now() - 300_000 });
   });
 
   test('does not turn grey while its hub flaps, but does once the hub stays away', async () => {
@@ -186,6 +186,12 @@ describe('a device', () => {
       fresh: false,
       values: { brightness: 40 },
     });
+  });
+
+  test('that another phone has replaced is no longer linked to the old hardware', async () => {
+    const { home, live } = await scriptedHome({ ...LAMP, fingerprint: 'old' }, { on: true });
+    home.records.apply([{ type: 'device', id: 'device', fields: { fingerprint: 'new' } }]);
+    expect(live().status).toBe('unlinked');
   });
 
   test('stays on the plan when its hub is disconnected, while the secret is erased', async () => {

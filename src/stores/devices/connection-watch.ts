@@ -45,13 +45,19 @@ export function watchConnection({ connectionId, links, connections, states, reco
       connections.state.setState((state) => ({ health: { ...state.health, [connectionId]: next } }));
   }
 
+  const heardAt = ({ deviceId, handle }: Pick<DeviceLink, 'deviceId' | 'handle'>): number =>
+    Math.max(states.get(deviceId).updatedAt ?? 0, vouchedAt.get(handle) ?? 0, allVouchedAt);
+
   const listener: DriverListener = {
     onReport: (handle, report) => {
       if (stopped) return;
       setHealth('connected');
       if (report.reachable) reportedGone.delete(handle);
       else reportedGone.add(handle);
-      devicesByHandle.get(handle)?.forEach((deviceId) => states.report(deviceId, report));
+      for (const deviceId of devicesByHandle.get(handle) ?? []) {
+        if (report.reachable) states.report(deviceId, report);
+        else states.markOffline(deviceId, heardAt({ deviceId, handle }));
+      }
     },
     onAlive: (handles) => {
       if (stopped) return;
@@ -63,15 +69,14 @@ export function watchConnection({ connectionId, links, connections, states, reco
       if (stopped) return;
       setHealth(failure);
       const mark = failure.code === 'unauthorized' ? states.markOffline : states.markStale;
-      links.forEach(({ deviceId }) => mark(deviceId));
+      links.forEach((link) => mark(link.deviceId, heardAt(link)));
     },
   };
 
-  function isSilent({ deviceId, handle }: DeviceLink, now: number): boolean {
+  function isSilent(link: DeviceLink, now: number): boolean {
     if (now - listeningSince < GRACE_MS) return false;
     if (lostAt !== null) return now - lostAt >= GRACE_MS;
-    const heardAt = Math.max(states.get(deviceId).updatedAt ?? 0, vouchedAt.get(handle) ?? 0, allVouchedAt);
-    return now - heardAt >= OFFLINE_AFTER_MS;
+    return now - heardAt(link) >= OFFLINE_AFTER_MS;
   }
 
   async function subscribe(): Promise<void> {
@@ -96,7 +101,7 @@ export function watchConnection({ connectionId, links, connections, states, reco
       const { status, values } = states.get(link.deviceId);
       if (status === 'offline') {
         if (isRecoveryDue && lostAt === null && !reportedGone.has(link.handle)) recover(link.deviceId);
-      } else if (isSilent(link, now)) states.markOffline(link.deviceId);
+      } else if (isSilent(link, now)) states.markOffline(link.deviceId, heardAt(link));
       else if (values.runEndsAt !== undefined) states.refresh(link.deviceId);
     }
   }

@@ -24,7 +24,8 @@ export type WritableDeviceStates = DeviceStates & {
   report(deviceId: string, report: DeviceReport): void;
   /** Fires for every report, also one that changes nothing. */
   onReport(listener: (deviceId: string) => void): Unsubscribe;
-  markOffline(deviceId: string): void;
+  /** `heardAt` is when its connection last vouched for it, which counts as its last state. */
+  markOffline(deviceId: string, heardAt?: number): void;
   markStale(deviceId: string): void;
   setWishes(deviceId: string, wishes: readonly Wish[]): void;
   /** Works the device out again, after its record, its link or the time changed. */
@@ -88,7 +89,11 @@ export function createDeviceStates(
     refresh(deviceId);
   }
 
-  const markOffline = (deviceId: string): void => update(deviceId, { reachable: false, fresh: false });
+  function markOffline(deviceId: string, heardAt = 0): void {
+    const { reachable, updatedAt } = knownOf(deviceId);
+    if (reachable)
+      update(deviceId, { reachable: false, fresh: false, updatedAt: updatedAt && Math.max(updatedAt, heardAt) });
+  }
 
   return {
     refresh,
