@@ -34,7 +34,7 @@ test('acceptance 10: a second phone gets the property, to be set up there, and e
   await setCloud(page, { unreachable: false });
   await button(page, 'Sync now').tap();
   await expectStatus(page, 'Up to date');
-  await expect(text(second, 'Reading lamp')).toBeVisible({ timeout: 30_000 });
+  await expect(button(second, 'Reading lamp, Set up on this device')).toBeVisible({ timeout: 30_000 });
 });
 
 test('acceptance 3: a synced property with five devices stays whole on a free phone', async ({ page, second }) => {
