@@ -65,9 +65,10 @@ test('case C1: the nearest marker takes a tap; case C2: near ones merge into a b
   await wheelZoom(page, middle, 8);
   await expect(marker(page, 'Left')).toHaveAccessibleName(/^Left, On/);
   expect((await viewBy(page, devices[0], devices[1])).scale).toBeCloseTo(80, 0);
+  const { x, y } = await restingCentre(marker(page, 'Left'));
   // Still 32 points across: amber 12 above its centre, and only glow 19 above.
-  expect((await colorAt(page, { x: middle.x - 40, y: middle.y - 12 }))[2]).toBeLessThan(50);
-  expect((await colorAt(page, { x: middle.x - 40, y: middle.y - 19 }))[2]).toBeGreaterThan(50);
+  expect((await colorAt(page, { x, y: y - 12 }))[2]).toBeLessThan(50);
+  expect((await colorAt(page, { x, y: y - 19 }))[2]).toBeGreaterThan(50);
 });
 
 test('case C3: a kind filter stays when the floor changes, and the floor outlives a restart', async ({ page }) => {
