@@ -69,6 +69,7 @@ export function CardGrid<T>({ sections, renderCard, topic, header, empty }: Card
     <View className="flex-1" onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
       {width > 0 && (
         <FlashList
+          // FlashList keeps its old rows while it is empty, and trips over them when fewer come back.
           key={`${topic}/${lines.length === 0}`}
           data={lines}
           renderItem={renderLine}

@@ -2,7 +2,7 @@ import { mdiChartBar } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '@/lib/navigation';
+import { showTab, useAppNavigation } from '@/lib/navigation';
 
 import { Button } from '../ui/button';
 import type { Described } from './use-described';
@@ -20,8 +20,7 @@ export function EnergyLink({ device, live, onLeave }: Described & { onLeave?: ()
       label={t('devices.energyHistory')}
       onPress={() => {
         onLeave?.();
-        const energy = { screen: 'Energy', params: { deviceId: device.id } } as const;
-        navigation.navigate('Dashboard', { screen: 'Tabs', params: energy }, { pop: true });
+        showTab(navigation, 'Energy', { deviceId: device.id });
       }}
     />
   );
