@@ -79,7 +79,7 @@ export const VILLA_DEVICES: readonly VillaDevice[] = [
     'living',
     [6.5, 14.25],
     colorLamp(true, 70),
-    named('Sofa lamp', 'Lampe canapé', 'Lámpara sofá', 'Sofalampe', 'Lampada divano'),
+    named('Sofa lamp', 'Lampe canapé', 'Luz del sofá', 'Sofalampe', 'Lampada divano'),
   ),
   place(
     'thermostat',
@@ -164,14 +164,14 @@ export const VILLA_DEVICES: readonly VillaDevice[] = [
     'terrace',
     [5.25, 23],
     camera,
-    named('Garden camera', 'Caméra jardin', 'Cámara jardín', 'Gartenkamera', 'Telecamera giardino'),
+    named('Garden camera', 'Caméra jardin', 'Cámara del jardín', 'Gartenkamera', 'Telecamera giardino'),
   ),
   place(
     'drive-camera',
     'drive',
     [18.75, 2.5],
     camera,
-    named('Drive camera', 'Caméra allée', 'Cámara acceso', 'Kamera Einfahrt', 'Telecamera viale'),
+    named('Driveway camera', 'Caméra allée', 'Cámara del acceso', 'Kamera Einfahrt', 'Telecamera viale'),
   ),
   place(
     'pool-probe',
@@ -194,7 +194,7 @@ export const VILLA_DEVICES: readonly VillaDevice[] = [
     'bedroom',
     [9.5, 14.75],
     sensor({ temperature: 19.5, humidity: 51, battery: 77 }),
-    named('Bedroom climate', 'Climat chambre', 'Clima dormitorio', 'Raumklima', 'Clima camera'),
+    named('Bedroom climate', 'Capteur chambre', 'Clima dormitorio', 'Raumklima', 'Clima camera'),
   ),
   place(
     'bedroom-shutter',
@@ -236,13 +236,13 @@ export const VILLA_DEVICES: readonly VillaDevice[] = [
     'path',
     [11.5, 3],
     camera,
-    named('Door camera', 'Caméra entrée', 'Cámara entrada', 'Türkamera', 'Telecamera ingresso'),
+    named('Door camera', 'Caméra entrée', 'Cámara de entrada', 'Türkamera', 'Telecamera ingresso'),
   ),
   place(
     'lawn-camera',
     'lawn',
     [25.5, 26.5],
     camera,
-    named('Lawn camera', 'Caméra pelouse', 'Cámara césped', 'Kamera Rasen', 'Telecamera prato'),
+    named('Lawn camera', 'Caméra pelouse', 'Cámara del césped', 'Kamera Rasen', 'Telecamera prato'),
   ),
 ];

@@ -21,7 +21,7 @@ const HOUSE = ring([4.5, 7], [21.5, 7], [21.5, 15], [16, 15], [16, 19.5], [4.5, 
 const ROOMS: [id: string, floorId: string, polygon: Point[], name: Localized][] = [
   ['kitchen', 'ground', box(4.5, 7, 10, 12.5), named('Kitchen', 'Cuisine', 'Cocina', 'Küche', 'Cucina')],
   ['hall', 'ground', box(10, 7, 13, 12.5), named('Hall', 'Entrée', 'Entrada', 'Flur', 'Ingresso')],
-  ['bath', 'ground', box(13, 7, 16, 12.5), named('Bath', 'Bains', 'Baño', 'Bad', 'Bagno')],
+  ['bath', 'ground', box(13, 7, 16, 12.5), named('Bath', 'SdB', 'Baño', 'Bad', 'Bagno')],
   ['garage', 'ground', box(16, 7, 21.5, 15), named('Garage', 'Garage', 'Garaje', 'Garage', 'Garage')],
   ['living', 'ground', box(4.5, 12.5, 12, 19.5), named('Living room', 'Séjour', 'Salón', 'Wohnzimmer', 'Soggiorno')],
   ['office', 'ground', box(12, 12.5, 16, 19.5), named('Office', 'Bureau', 'Despacho', 'Büro', 'Studio')],
@@ -66,7 +66,7 @@ const ZONES: [id: string, type: ZoneType, polygon: Point[], name: Localized][] =
     'drive',
     'drive',
     ring([16.5, 0.37], [21, 0.19], [21, 7], [16.5, 7]),
-    named('Drive', 'Allée', 'Acceso', 'Einfahrt', 'Viale'),
+    named('Driveway', 'Allée', 'Acceso', 'Einfahrt', 'Viale'),
   ],
   [
     'path',

@@ -1,7 +1,7 @@
 import type { Localized } from '@/lib/languages';
 
 export const TEXTS = {
-  title: { en: 'Apple Home', fr: 'Maison d’Apple', es: 'Casa de Apple', de: 'Apple Home', it: 'Casa di Apple' },
+  title: { en: 'Apple Home', fr: 'Apple Maison', es: 'Casa de Apple', de: 'Apple Home', it: 'Apple Casa' },
   description: {
     en: 'The accessories of your Home app',
     fr: 'Les accessoires de votre app Maison',

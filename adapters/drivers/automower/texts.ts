@@ -10,7 +10,7 @@ export const TEXTS = {
     fr: 'Robots tondeuses avec Automower Connect',
     es: 'Robots cortacésped con Automower Connect',
     de: 'Mähroboter mit Automower Connect',
-    it: 'Robot tagliaerba con Automower Connect',
+    it: 'Robot tosaerba con Automower Connect',
   },
   key: {
     en: 'Application key',
@@ -44,7 +44,7 @@ export const TEXTS = {
     en: `This key has no access to mowers. Connect the Automower Connect API to it at ${PORTAL}.`,
     fr: `Cette clé n’a pas accès aux tondeuses. Reliez-y l’API Automower Connect sur ${PORTAL}.`,
     es: `Esta clave no tiene acceso a los cortacéspedes. Conéctale la API Automower Connect en ${PORTAL}.`,
-    de: `Dieser Schlüssel hat keinen Zugriff auf Mäher. Verbinde ihn auf ${PORTAL} mit der Automower Connect API.`,
-    it: `Questa chiave non ha accesso ai tagliaerba. Collegala all’API Automower Connect su ${PORTAL}.`,
+    de: `Dieser Schlüssel hat keinen Zugriff auf Mähroboter. Verbinde ihn auf ${PORTAL} mit der Automower Connect API.`,
+    it: `Questa chiave non ha accesso ai tosaerba. Collegala all’API Automower Connect su ${PORTAL}.`,
   },
 } satisfies Record<string, Localized>;

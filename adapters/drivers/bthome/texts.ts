@@ -25,15 +25,15 @@ export const TEXTS = {
   noReadings: {
     en: 'It sends no measurement that Domaplan can show.',
     fr: 'Il n’envoie aucune mesure que Domaplan puisse afficher.',
-    es: 'No envía ninguna medida que Domaplan pueda mostrar.',
+    es: 'No envía ninguna lectura que Domaplan pueda mostrar.',
     de: 'Er sendet keinen Messwert, den Domaplan anzeigen kann.',
-    it: 'Non invia misure che Domaplan possa mostrare.',
+    it: 'Non invia letture che Domaplan possa mostrare.',
   },
   noRadio: {
     en: 'The Bluetooth search could not start. Turn Bluetooth off and on, and try again.',
     fr: 'La recherche Bluetooth n’a pas pu démarrer. Désactivez et réactivez le Bluetooth, puis réessayez.',
-    es: 'No se ha podido iniciar la búsqueda. Desactiva y activa Bluetooth, y vuelve a intentarlo.',
-    de: 'Die Bluetooth-Suche konnte nicht starten. Schalte Bluetooth aus und ein und versuche es erneut.',
+    es: 'No se ha podido iniciar la búsqueda. Desactiva y activa el Bluetooth y vuelve a intentarlo.',
+    de: 'Die Bluetooth-Suche ließ sich nicht starten. Schalte Bluetooth aus und ein und versuche es erneut.',
     it: 'Impossibile avviare la ricerca. Spegni e riaccendi il Bluetooth, poi riprova.',
   },
 } satisfies Record<string, Localized>;

@@ -6,7 +6,7 @@ export const TEXTS = {
     fr: 'Caméra par adresse',
     es: 'Cámara por dirección',
     de: 'Kamera per Adresse',
-    it: 'Telecamera con indirizzo',
+    it: 'Telecamera tramite indirizzo',
   },
   description: {
     en: 'Snapshot, MJPEG or HLS',
@@ -36,7 +36,7 @@ export const TEXTS = {
     en: 'This address gives no picture. Enter that of the snapshot or stream, not of the camera’s web page.',
     fr: 'Cette adresse ne donne pas d’image. Saisissez celle de l’instantané ou du flux, pas celle de la page web.',
     es: 'Esta dirección no da imagen. Escribe la de la instantánea o el vídeo, no la de la página web.',
-    de: 'Diese Adresse liefert kein Bild. Gib die von Einzelbild oder Stream ein, nicht die der Webseite.',
+    de: 'Diese Adresse liefert kein Bild. Gib die Adresse des Einzelbilds oder Streams ein, nicht die der Webseite.',
     it: 'Questo indirizzo non fornisce immagini. Inserisci quello dell’istantanea o del flusso, non della pagina web.',
   },
   wrongLogin: {
@@ -47,10 +47,10 @@ export const TEXTS = {
     it: 'La telecamera ha rifiutato l’accesso. Controlla nome utente e password.',
   },
   digestStream: {
-    en: 'This stream needs a Digest login, which the player lacks. Use the camera’s snapshot or MJPEG address.',
-    fr: 'Ce flux exige une connexion Digest, que le lecteur ne gère pas. Utilisez l’adresse de l’instantané ou du MJPEG.',
-    es: 'Este vídeo exige un acceso Digest que el reproductor no admite. Usa la dirección de la instantánea o del MJPEG.',
-    de: 'Dieser Stream verlangt eine Digest-Anmeldung, die dem Player fehlt. Nimm die Einzelbild- oder MJPEG-Adresse.',
-    it: 'Questo flusso richiede un accesso Digest, che il lettore non gestisce. Usa l’indirizzo dell’istantanea o MJPEG.',
+    en: 'This stream needs a Digest login, which the player doesn’t support. Use the camera’s snapshot or MJPEG address.',
+    fr: 'Ce flux exige une authentification Digest, que le lecteur ne gère pas. Utilisez l’adresse de l’instantané ou du MJPEG.',
+    es: 'Este vídeo exige autenticación Digest, que el reproductor no admite. Usa la dirección de la instantánea o del MJPEG.',
+    de: 'Dieser Stream verlangt eine Digest-Anmeldung, die der Player nicht unterstützt. Nimm die Einzelbild- oder MJPEG-Adresse.',
+    it: 'Questo flusso richiede l’autenticazione Digest, che il lettore non gestisce. Usa l’indirizzo dell’istantanea o MJPEG.',
   },
 } satisfies Record<string, Localized>;

@@ -10,10 +10,10 @@ export const TEXTS = {
   },
   description: {
     en: 'Every device on your hub, whatever its brand',
-    fr: 'Tous les appareils de votre hub, toutes marques',
+    fr: 'Tous les appareils de votre hub, de toutes marques',
     es: 'Todos los dispositivos de tu hub, de cualquier marca',
     de: 'Alle Geräte deines Hubs, egal welcher Marke',
-    it: 'Tutti i dispositivi del tuo hub, di ogni marca',
+    it: 'Tutti i dispositivi del tuo hub, di qualsiasi marca',
   },
   address: { en: 'Address', fr: 'Adresse', es: 'Dirección', de: 'Adresse', it: 'Indirizzo' },
   token: {
@@ -74,10 +74,10 @@ export const TEXTS = {
   },
   revokedToken: {
     en: 'Home Assistant no longer accepts the token. Create a new one, and enter it under Hubs and accounts.',
-    fr: 'Home Assistant n’accepte plus le jeton. Créez-en un autre et saisissez-le dans Hubs et comptes.',
-    es: 'Home Assistant ya no acepta el token. Crea uno nuevo e introdúcelo en Hubs y cuentas.',
-    de: 'Home Assistant nimmt das Token nicht mehr an. Erstelle ein neues und gib es unter Hubs und Konten ein.',
-    it: 'Home Assistant non accetta più il token. Creane uno nuovo e inseriscilo in Hub e account.',
+    fr: 'Home Assistant n’accepte plus le jeton. Créez-en un autre et saisissez-le dans « Hubs et comptes ».',
+    es: 'Home Assistant ya no acepta el token. Crea uno nuevo e introdúcelo en «Hubs y cuentas».',
+    de: 'Home Assistant nimmt das Token nicht mehr an. Erstelle ein neues und gib es unter „Hubs und Konten“ ein.',
+    it: 'Home Assistant non accetta più il token. Creane uno nuovo e inseriscilo in «Hub e account».',
   },
   readOnly: {
     en: 'This Home Assistant user may not do that. Connect with the token of a user who may.',
@@ -89,7 +89,7 @@ export const TEXTS = {
   unavailable: {
     en: 'Home Assistant can’t reach this device. Check that it has power.',
     fr: 'Home Assistant ne parvient pas à joindre cet appareil. Vérifiez qu’il est alimenté.',
-    es: 'Home Assistant no llega a este dispositivo. Comprueba que tiene corriente.',
+    es: 'Home Assistant no puede conectar con este dispositivo. Comprueba que tiene corriente.',
     de: 'Home Assistant erreicht dieses Gerät nicht. Prüfe, ob es Strom hat.',
     it: 'Home Assistant non raggiunge questo dispositivo. Controlla che sia alimentato.',
   },

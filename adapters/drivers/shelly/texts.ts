@@ -12,7 +12,7 @@ export const TEXTS = {
   address: { en: 'Address', fr: 'Adresse', es: 'Dirección', de: 'Adresse', it: 'Indirizzo' },
   addressHelp: {
     en: 'The Shelly app shows it in the device’s information.',
-    fr: 'L’application Shelly l’indique dans les informations de l’appareil.',
+    fr: 'L’app Shelly l’indique dans les informations de l’appareil.',
     es: 'La app de Shelly la muestra en la información del dispositivo.',
     de: 'Die Shelly-App zeigt sie in den Geräteinformationen.',
     it: 'L’app Shelly lo mostra nelle informazioni del dispositivo.',
@@ -22,7 +22,7 @@ export const TEXTS = {
     en: 'The device’s own, if you set one. Not that of your Shelly account.',
     fr: 'Celui de l’appareil, si vous en avez défini un. Pas celui de votre compte Shelly.',
     es: 'La del propio dispositivo, si le pusiste una. No la de tu cuenta de Shelly.',
-    de: 'Das des Geräts, falls du eines vergeben hast. Nicht das deines Shelly-Kontos.',
+    de: 'Das Gerätepasswort, falls du eines vergeben hast, nicht das deines Shelly-Kontos.',
     it: 'Quella del dispositivo, se ne hai impostata una. Non quella del tuo account Shelly.',
   },
   needsPassword: {
@@ -48,10 +48,10 @@ export const TEXTS = {
   },
   otherUnit: {
     en: 'Another device now has this Shelly’s address. Enter its new one under Hubs and accounts.',
-    fr: 'Un autre appareil a désormais l’adresse de ce Shelly. Saisissez la nouvelle dans Hubs et comptes.',
-    es: 'Otro dispositivo tiene ahora la dirección de este Shelly. Introduce la nueva en Hubs y cuentas.',
-    de: 'Ein anderes Gerät hat jetzt die Adresse dieses Shelly. Gib die neue unter Hubs und Konten ein.',
-    it: 'Un altro dispositivo ha ora l’indirizzo di questo Shelly. Inserisci quello nuovo in Hub e account.',
+    fr: 'Un autre appareil a désormais l’adresse de ce Shelly. Saisissez la nouvelle dans « Hubs et comptes ».',
+    es: 'Otro dispositivo tiene ahora la dirección de este Shelly. Introduce la nueva en «Hubs y cuentas».',
+    de: 'Ein anderes Gerät hat jetzt die Adresse dieses Shelly. Gib die neue unter „Hubs und Konten“ ein.',
+    it: 'Un altro dispositivo ha ora l’indirizzo di questo Shelly. Inserisci quello nuovo in «Hub e account».',
   },
   firstGeneration: {
     en: 'This is a first-generation Shelly. Add it through Home Assistant.',
@@ -64,15 +64,15 @@ export const TEXTS = {
     en: 'A Shelly that takes only HTTPS has a certificate that a phone can’t check. Add it through Home Assistant.',
     fr: 'Un Shelly qui n’accepte que HTTPS a un certificat qu’un téléphone ne peut pas vérifier. Ajoutez-le via Home Assistant.',
     es: 'Un Shelly que solo acepta HTTPS tiene un certificado que un teléfono no puede verificar. Añádelo a través de Home Assistant.',
-    de: 'Ein Shelly, der nur HTTPS annimmt, hat ein Zertifikat, das ein Telefon nicht prüfen kann. Füge ihn über Home Assistant hinzu.',
+    de: 'Ein Shelly, der nur HTTPS annimmt, hat ein Zertifikat, das ein Handy nicht prüfen kann. Füge ihn über Home Assistant hinzu.',
     it: 'Uno Shelly che accetta solo HTTPS ha un certificato che un telefono non può verificare. Aggiungilo tramite Home Assistant.',
   },
   sleeps: {
     en: 'This Shelly sleeps between readings, so it needs a hub. Add it through Home Assistant.',
     fr: 'Ce Shelly se met en veille entre deux mesures, il lui faut donc un hub. Ajoutez-le via Home Assistant.',
-    es: 'Este Shelly se duerme entre lecturas, así que necesita un hub. Añádelo a través de Home Assistant.',
-    de: 'Dieser Shelly schläft zwischen den Messungen und braucht daher einen Hub. Füge ihn über Home Assistant hinzu.',
-    it: 'Questo Shelly dorme tra una lettura e l’altra, quindi gli serve un hub. Aggiungilo tramite Home Assistant.',
+    es: 'Este Shelly entra en reposo entre lecturas, así que necesita un hub. Añádelo a través de Home Assistant.',
+    de: 'Dieser Shelly ist zwischen den Messungen im Ruhezustand und braucht daher einen Hub. Füge ihn über Home Assistant hinzu.',
+    it: 'Questo Shelly va in standby tra una lettura e l’altra, quindi gli serve un hub. Aggiungilo tramite Home Assistant.',
   },
   nothingToShow: {
     en: 'This Shelly has nothing that Domaplan can show by itself. It may work through Home Assistant.',
