@@ -32,16 +32,19 @@ export function sharedHouse() {
 /** A premium phone with the villa in Paris. Given a phone that has quit, it starts again on that one's storage. */
 export async function startPhone(
   house,
-  { storage = createMemoryStorage(), phoneStorage = createMemoryStorage() } = {},
+  {
+    storage = createMemoryStorage(),
+    phoneStorage = createMemoryStorage(),
+    secrets = secretsIn(createMemoryStorage()),
+  } = {},
 ) {
   const activity = createEmitter();
   const wakefulness = createWakefulness({ isActive: () => true, subscribe: activity.subscribe });
-  const secrets = secretsIn(createMemoryStorage());
   const home = createHome({ storage, secrets, drivers: [house.driver], wakefulness, newId: randomUUID });
   const homes = { state: createStore(() => ({ owner: home, demo: null })) };
   const entitlement = { state: createStore(() => ({ premium: true })) };
   const notifier = { askPermission: jest.fn(), schedule: jest.fn(async () => 'raised'), cancel: jest.fn() };
-  const services = { notifier, newId: randomUUID };
+  const services = { notifier, secrets, newId: randomUUID };
   const automation = createAutomation({ services, wakefulness, phoneStorage, homes, entitlement });
 
   home.records.apply([...villaRecords('en'), { type: 'property', id: VILLA_ID, fields: { timeZone: 'Europe/Paris' } }]);
@@ -52,7 +55,7 @@ export async function startPhone(
 
   const runner = automation.runnerOf(home);
   return {
-    ...{ home, homes, storage, phoneStorage, wakefulness, entitlement, notifier, automation },
+    ...{ home, homes, storage, phoneStorage, secrets, wakefulness, entitlement, notifier, automation },
     id: runner.phoneId,
     runs: (id) => runner.runs.getState()[id],
     setActive: activity.emit,

@@ -107,6 +107,14 @@ describe('a time trigger', () => {
     expect(house.sent).toEqual([WATER]);
     expect(tablet.runs('Water')).toBeUndefined();
   });
+
+  test('does not water twice from a phone that was restored from this one’s system backup', async () => {
+    await begin();
+    const restored = await startPhone(house, { phoneStorage: phone.phoneStorage });
+    for (const each of [phone, restored]) each.save('Water', at('20:00'), [WATER], { runsOn: phone.id });
+    await pass(5 * MINUTE);
+    expect(house.sent).toEqual([WATER]);
+  });
 });
 
 describe('a state trigger', () => {

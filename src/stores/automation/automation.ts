@@ -24,27 +24,37 @@ export type Automation = {
 };
 
 type AutomationOptions = {
-  services: Pick<Services, 'notifier' | 'newId'>;
+  services: Pick<Services, 'notifier' | 'newId' | 'secrets'>;
   wakefulness: Wakefulness;
   phoneStorage: KeyValueStorage;
   homes: Pick<Homes, 'state'>;
   entitlement: Pick<Entitlement, 'state'>;
 };
 
-const PHONE_ID_KEY = 'automation/phone-id';
+const PHONE_ID_KEY = 'automation.phone-id';
 const ASKED_KEY = 'automation/asked-to-notify';
 
 export function createAutomation(options: AutomationOptions): Automation {
   const { services, wakefulness, phoneStorage, homes, entitlement } = options;
-  const { notifier, newId } = services;
+  const { notifier, newId, secrets } = services;
   const runners = new WeakMap<Home, Runner>();
   const notificationIds = new Map<string, string>();
-  const phoneId = readJson(phoneStorage, PHONE_ID_KEY, z.string()) ?? namePhone();
+  const storedPhoneId = readJson(phoneStorage, PHONE_ID_KEY, z.string());
+  let phoneId = storedPhoneId ?? newId();
 
-  function namePhone(): string {
-    const id = newId();
-    writeCache(phoneStorage, PHONE_ID_KEY, id);
-    return id;
+  /** A system backup carries the storage to a new phone, but not the secure store. Two phones of one id would both water. */
+  async function claimPhoneId(): Promise<void> {
+    if (storedPhoneId !== undefined) {
+      if ((await secrets.get(PHONE_ID_KEY)) === storedPhoneId) return;
+      phoneId = newId();
+      for (const home of homesOf(homes.state.getState())) {
+        runners.get(home)?.dispose();
+        runners.delete(home);
+        runnerOf(home);
+      }
+    }
+    writeCache(phoneStorage, PHONE_ID_KEY, phoneId);
+    await secrets.set(PHONE_ID_KEY, phoneId);
   }
 
   /** Replaces the scenario's previous notification, so that a busy door does not fill the list. */
@@ -77,6 +87,8 @@ export function createAutomation(options: AutomationOptions): Automation {
   const isOpen = (home: Home): boolean => homesOf(homes.state.getState()).includes(home);
 
   homesOf(homes.state.getState()).forEach(runnerOf);
+  // The secure store is closed until the phone's first unlock; the next launch tries again.
+  claimPhoneId().catch(() => undefined);
   homes.state.subscribe((current, previous) => {
     for (const home of homesOf(previous)) if (!isOpen(home)) runners.get(home)?.dispose();
     homesOf(current).forEach(runnerOf);
