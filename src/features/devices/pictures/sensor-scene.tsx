@@ -45,8 +45,8 @@ export function DiscScene({ look, active, icon, tint, mayMove, paint, colors }: 
 
 const DOOR = { x: 154, y: 34, width: 84, height: 162 };
 
-function DoorScene({ active, tint, paint, colors }: SceneProps): ReactElement {
-  const openness = useEased(Number(active));
+function DoorScene({ live, active, tint, paint, colors }: SceneProps): ReactElement {
+  const openness = useEased(Number(live.reported.open ?? active));
   // The leaf narrows, and its free edge drops towards the eye.
   const swing = useDerivedValue(() => [1 - 0.62 * openness.get(), 0, 0, 0.16 * openness.get(), 1, 0, 0, 0, 1]);
   return (

@@ -149,7 +149,7 @@ function Gate({ openness, paint }: OpeningProps): ReactElement {
 /** It follows what the device reports, so that it travels when the real one does. */
 export function ShutterScene(props: SceneProps): ReactElement {
   const { device, live, active } = props;
-  const openness = useEased((live.reported.position ?? Number(active) * 100) / 100, TRAVEL);
+  const openness = useEased((live.reported.position ?? Number(live.reported.open ?? active) * 100) / 100, TRAVEL);
   const { deviceClass } = device.traits;
   const Opening = deviceClass === 'garage' ? Garage : deviceClass === 'gate' ? Gate : Window;
   return <Opening {...props} openness={openness} />;
