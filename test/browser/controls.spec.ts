@@ -17,7 +17,7 @@ test('a lamp and a plug are worked from the plan, one command for one touch', as
   await got(['sofa-lamp', 'brightness', 45]);
   await slide(page, control(lamp, 'slider', 'Warmth'), 0.5, 0);
   await got(['sofa-lamp', 'warmth', 2200]);
-  await control(lamp, 'slider', 'Colour').tap({ position: { x: 4, y: 22 } });
+  await control(lamp, 'slider', 'Color').tap({ position: { x: 4, y: 22 } });
   await got(['sofa-lamp', 'color', '#ff0000']);
   await control(lamp, 'radio', 'Violet').tap();
   await got(['sofa-lamp', 'color', '#c286ff']);

@@ -96,7 +96,8 @@ export function useDragValue(
     tap,
     spoken: {
       accessible: true,
-      role: 'slider',
+      // iOS gives the ARIA role `slider` no trait, so VoiceOver could not adjust it.
+      accessibilityRole: 'adjustable',
       tabIndex: disabled ? -1 : 0,
       'aria-label': label,
       'aria-disabled': disabled,
