@@ -1,6 +1,8 @@
 import type { Point } from '@domaplan/records';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { Gesture, type PanGesture, type SimultaneousGesture, State } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { TAP_SLOP, useCameraGesture } from '@/components/plan/use-camera-gesture';
 import type { PlanCamera } from '@/components/plan/use-plan-camera';
@@ -20,7 +22,7 @@ function fingerGesture(finger: Finger, camera: PlanCamera): PanGesture {
   let last: Point = { x: 0, y: 0 };
   const follow = ({ x, y }: Point): void => {
     clearTimeout(holding);
-    if (!finger.move(touchAt(camera, { x, y }))) camera.panBy(x - last.x, y - last.y);
+    if (!finger.move(touchAt(camera, { x, y }))) scheduleOnUI(camera.panBy, x - last.x, y - last.y);
     last = { x, y };
   };
   return Gesture.Pan()
@@ -30,6 +32,7 @@ function fingerGesture(finger: Finger, camera: PlanCamera): PanGesture {
     .onBegin(({ x, y, numberOfPointers }) => {
       if (numberOfPointers > 1) return;
       last = { x, y };
+      Keyboard.dismiss();
       finger.press(touchAt(camera, last));
       holding = setTimeout(finger.hold, LONG_PRESS_MS);
     })

@@ -4,5 +4,13 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 
 export function MetresField(props: ComponentProps<typeof TextField>): ReactElement {
-  return <TextField inputMode="decimal" selectTextOnFocus trailing={<Text variant="caption">m</Text>} {...props} />;
+  return (
+    <TextField
+      inputMode="decimal"
+      returnKeyType="done"
+      selectTextOnFocus
+      trailing={<Text variant="caption">m</Text>}
+      {...props}
+    />
+  );
 }
