@@ -6,14 +6,14 @@ import { type Language, LANGUAGES } from '../src/lib/languages';
 export const SYSTEM_TEXTS: Record<'localNetwork' | 'bluetooth' | 'appleHome' | 'widget', Record<Language, string>> = {
   localNetwork: {
     en: 'Domaplan finds and controls the hubs, devices and cameras on your home network.',
-    fr: 'Domaplan trouve et commande les box domotiques, appareils et caméras de votre réseau domestique.',
+    fr: 'Domaplan trouve et commande les hubs, les appareils et les caméras de votre réseau local.',
     es: 'Domaplan busca y controla los hubs, dispositivos y cámaras de la red de tu casa.',
     de: 'Domaplan findet und steuert die Hubs, Geräte und Kameras in deinem Heimnetz.',
     it: 'Domaplan trova e controlla gli hub, i dispositivi e le telecamere della tua rete di casa.',
   },
   bluetooth: {
     en: 'Domaplan listens to nearby Bluetooth sensors, to show their readings on your plan.',
-    fr: 'Domaplan écoute les capteurs Bluetooth à proximité pour afficher leurs mesures sur votre plan.',
+    fr: 'Domaplan détecte les capteurs Bluetooth à proximité pour afficher leurs mesures sur votre plan.',
     es: 'Domaplan detecta los sensores Bluetooth cercanos para mostrar sus lecturas en tu plano.',
     de: 'Domaplan empfängt Bluetooth-Sensoren in der Nähe, um ihre Messwerte in deinem Plan zu zeigen.',
     it: 'Domaplan rileva i sensori Bluetooth vicini per mostrarne le letture sulla tua pianta.',
@@ -29,7 +29,7 @@ export const SYSTEM_TEXTS: Record<'localNetwork' | 'bluetooth' | 'appleHome' | '
     en: 'The controls you choose, with their state.',
     fr: 'Les commandes de votre choix, avec leur état.',
     es: 'Los controles que elijas, con su estado.',
-    de: 'Deine ausgewählten Schalter mit ihrem Status.',
+    de: 'Deine ausgewählten Funktionen mit ihrem Status.',
     it: 'I comandi che scegli, con il loro stato.',
   },
 };
