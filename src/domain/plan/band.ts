@@ -1,35 +1,60 @@
 import type { Point } from '@domaplan/records';
 
+import { signedArea } from '@/domain/geometry';
+
 export type Line = { points: readonly Point[]; isClosed: boolean };
 
 /** A sharp corner's point is cut short at this many half widths. */
 const LONGEST_MITRE = 2.5;
+const PLEAT_RADIANS = 0.3;
 
 function normalOf(from: Point, to: Point): Point {
   const length = Math.hypot(to.x - from.x, to.y - from.y);
   return { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
 }
 
-function stripAlong({ points, isClosed }: Line, halfWidth: number): Point[] {
+/** A corner with the normals of the two sides that meet in it. */
+type Bend = { corner: Point; incoming: Point; outgoing: Point };
+
+function bendsOf({ points, isClosed }: Line): Bend[] {
   const corners = points.filter((point, at) => {
     const next = points[at + 1] ?? (isClosed ? points[0] : undefined);
     return point.x !== next?.x || point.y !== next.y;
   });
   if (corners.length < 2) return [];
-  const strip: Point[] = [];
-  corners.forEach((corner, at) => {
+  return corners.map((corner, at) => {
     const before = corners[at - 1] ?? (isClosed ? corners.at(-1) : undefined);
     const after = corners[at + 1] ?? (isClosed ? corners[0] : undefined);
     const incoming = before ? normalOf(before, corner) : normalOf(corner, after ?? corner);
-    const outgoing = after ? normalOf(corner, after) : incoming;
-    const straightness = 1 + incoming.x * outgoing.x + incoming.y * outgoing.y;
-    const reach = halfWidth / Math.max(straightness, 2 / LONGEST_MITRE ** 2);
-    const x = (incoming.x + outgoing.x) * reach;
-    const y = (incoming.y + outgoing.y) * reach;
-    strip.push({ x: corner.x + x, y: corner.y + y }, { x: corner.x - x, y: corner.y - y });
+    return { corner, incoming, outgoing: after ? normalOf(corner, after) : incoming };
   });
-  if (isClosed) strip.push(...strip.slice(0, 2));
-  return strip;
+}
+
+function mitreOf({ corner, incoming, outgoing }: Bend, offset: number): Point {
+  const straightness = 1 + incoming.x * outgoing.x + incoming.y * outgoing.y;
+  const reach = offset / Math.max(straightness, 2 / LONGEST_MITRE ** 2);
+  return { x: corner.x + (incoming.x + outgoing.x) * reach, y: corner.y + (incoming.y + outgoing.y) * reach };
+}
+
+function stripAlong(line: Line, halfWidth: number): Point[] {
+  const strip = bendsOf(line).flatMap((bend) => [mitreOf(bend, halfWidth), mitreOf(bend, -halfWidth)]);
+  return line.isClosed ? [...strip, ...strip.slice(0, 2)] : strip;
+}
+
+/** What lies within `width` outside a ring, as a triangle strip whose points alternate between the ring and the hem. */
+export function skirtAround(ring: readonly Point[], width: number): Point[] {
+  // This way round, the normals point outwards.
+  const points = signedArea(ring) > 0 ? [...ring].reverse() : ring;
+  const strip = bendsOf({ points, isClosed: true }).flatMap((bend) => {
+    const { corner, incoming: a, outgoing: b } = bend;
+    const turn = Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y);
+    if (turn >= 0) return [corner, mitreOf(bend, width)];
+    const pleats = Math.ceil(-turn / PLEAT_RADIANS);
+    return Array.from({ length: pleats + 1 }, (_, at) => Math.atan2(a.y, a.x) + (turn * at) / pleats).flatMap(
+      (angle) => [corner, { x: corner.x + width * Math.cos(angle), y: corner.y + width * Math.sin(angle) }],
+    );
+  });
+  return [...strip, ...strip.slice(0, 2)];
 }
 
 /**

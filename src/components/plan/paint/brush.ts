@@ -9,17 +9,13 @@ import {
   VertexMode,
 } from '@shopify/react-native-skia';
 
-import { bandAlong, type Line } from '@/domain/plan/band';
+import { bandAlong, type Line, skirtAround } from '@/domain/plan/band';
 import type { Ring } from '@/domain/plan/scene';
 
 import { release } from './release';
 import { fadeOut } from './textures';
 
 const EVERYWHERE = { x: -1e7, y: -1e7, width: 2e7, height: 2e7 };
-const EDGES: [Point, Point] = [
-  { x: -1, y: 0 },
-  { x: 1, y: 0 },
-];
 
 export function record(draw: (canvas: SkCanvas) => void): SkPicture {
   'worklet';
@@ -69,17 +65,26 @@ export function fillRings(canvas: SkCanvas, rings: readonly Ring[], fill: string
 /** `blur` is the width of the soft edge: a pixel for a crisp line, or nearly all of it for a shadow. */
 export type BandStyle = { color: string; width: number; blur: number; blend?: BlendMode };
 
-export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, width, blur, blend }: BandStyle): void {
-  const strip = bandAlong(lines, width + blur);
+/** `edges` says where in the shader's fade the strip's two edges lie. */
+function drawStrip(canvas: SkCanvas, strip: Point[], edges: [number, number], paint: SkPaint): void {
   if (strip.length === 0) return;
-  const across = strip.map((_, at) => EDGES[at % 2 === 0 ? 0 : 1]);
+  const across = strip.map((_, at) => ({ x: edges[at % 2 === 0 ? 0 : 1], y: 0 }));
   const vertices = Skia.MakeVertices(VertexMode.TriangleStrip, strip, across);
-  const solid = (width - blur) / (width + blur);
-  withPaint(fadeOut(color, solid), (paint) => {
-    if (blend) paint.setBlendMode(blend);
-    canvas.drawVertices(vertices, BlendMode.Modulate, paint);
-  });
+  canvas.drawVertices(vertices, BlendMode.Modulate, paint);
   release(vertices);
+}
+
+export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, width, blur, blend }: BandStyle): void {
+  withPaint(fadeOut(color, (width - blur) / (width + blur)), (paint) => {
+    if (blend) paint.setBlendMode(blend);
+    drawStrip(canvas, bandAlong(lines, width + blur), [-1, 1], paint);
+  });
+}
+
+/** A filled ring that fades to nothing over `reach` outside it. */
+export function drawShadow(canvas: SkCanvas, ring: Ring, color: string, reach: number): void {
+  fillRings(canvas, [ring], color);
+  withPaint(fadeOut(color, 0), (paint) => drawStrip(canvas, skirtAround(ring, reach), [0, 1], paint));
 }
 
 export function around(rings: readonly Ring[]): Line[] {

@@ -8,7 +8,7 @@ import { buildingsOf, type PlanScene, type Ring } from '@/domain/plan/scene';
 import { withAlpha } from '@/lib/theme/palette';
 import type { PlanColors } from '@/lib/theme/plan-colors';
 
-import { around, type BandStyle, drawBand, fillRings, ink, withPaint } from './brush';
+import { around, type BandStyle, drawBand, drawShadow, fillRings, ink, withPaint } from './brush';
 import { type Texture, textureShader } from './textures';
 
 /** Everything here is drawn in metres, for a plan that shows at about `scale` points a metre. */
@@ -90,22 +90,14 @@ export function drawGarden(canvas: SkCanvas, sheet: Sheet): void {
   }
 }
 
-/** Set off from the light, and with its corners cut, which would otherwise throw sharp rays. */
-function shadowOf(walls: Ring, spread: number): Point[] {
-  return edgesOf(walls).flatMap((wall) => {
-    const cut = Math.min(0.4, spread / 5 / distance(wall.from, wall.to));
-    return [cut, 1 - cut].map((share) => add(pointAlong(wall, share), { x: spread / 9, y: spread / 5 }));
-  });
-}
-
 export function drawFloors(canvas: SkCanvas, { scene, colors, scale }: Sheet): void {
   fillRings(canvas, scene.roofs, colors.roof);
   drawBand(canvas, around(scene.roofs), line(colors.roofEdge, 0.08, [1, 3], scale));
 
   const spread = clamp(0.9 * scale, 9, 26) / scale;
   const buildings = buildingsOf(scene);
-  const cast = buildings.map((ring) => shadowOf(ring, spread));
-  drawBand(canvas, around(cast), { color: colors.shadow, width: spread, blur: spread });
+  const awayFromLight = (corner: Point): Point => add(corner, { x: spread / 9, y: spread / 5 });
+  for (const walls of buildings) drawShadow(canvas, walls.map(awayFromLight), colors.shadow, spread);
 
   const hasRoomsInside = scene.rooms.some(({ polygon }) => !buildings.includes(polygon));
   fillRings(canvas, [scene.outline], hasRoomsInside ? colors.slab : colors.room);
