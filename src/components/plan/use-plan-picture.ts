@@ -21,6 +21,7 @@ import { effectsReader } from './read-effects';
 import { type Marks, marksReader } from './read-marks';
 import type { Reader } from './reader';
 import type { PlanCamera } from './use-plan-camera';
+import { watchChanges } from './watch-changes';
 
 export type PlanContent = {
   camera: PlanCamera;
@@ -69,33 +70,28 @@ export function usePlanPicture(
     const source = { scene, drafting, onlyKind, occupancies: occupanciesOf(scene), liveOf: states.get };
     const readEffects = effectsReader(source);
     const painter = createPainter({ scene, colors, drafting }, lettering, chosenId);
-    const changedIds = new Set<string>();
     let framed: { scale: number; readMarks: Reader<Marks> } | undefined;
-    let waiting = 0;
 
-    function paint(): void {
-      if (!framed) return;
+    function paint(changedIds: Iterable<string>): boolean {
+      const effects = readEffects(changedIds);
+      if (!framed) return false;
       const marks = framed.readMarks(changedIds);
-      const next = painter.paint(framed.scale, readEffects(changedIds), marks);
-      changedIds.clear();
+      const next = painter.paint(framed.scale, effects, marks);
       if (next) drawing.set(next);
       shown.setState(marks, true);
+      return next !== null;
     }
     function enter(frame: Frame | null): void {
       if (frame) framed = { scale: frame.scale, readMarks: marksReader(source, frame, lettering.measure) };
-      paint();
+      paint([]);
     }
 
     enter(frames.getState());
     const stopFraming = frames.subscribe(enter);
-    const stopWatching = states.subscribeAll((deviceId) => {
-      if (changedIds.size === 0) waiting = requestAnimationFrame(paint);
-      changedIds.add(deviceId);
-    });
+    const stopWatching = watchChanges(states, paint);
     return () => {
       stopFraming();
       stopWatching();
-      cancelAnimationFrame(waiting);
       drawing.set(null);
       painter.dispose();
     };
