@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { isClosed, isDrawnKind } from '@/domain/editor/shapes';
 import { formOf } from '@/domain/editor/starting-shapes';
-import { numberedWalls, outwardOf, TOLERANCE, type Wall } from '@/domain/editor/walls';
+import { directionOf, numberedWalls, outwardOf, TOLERANCE, type Wall } from '@/domain/editor/walls';
 import { boundsOf, centreOf, distance, dot, pointAlong, scaled, subtract } from '@/domain/geometry';
 import { toScreen } from '@/domain/plan/camera';
 import { houseBounds } from '@/domain/plan/scene';
@@ -16,9 +16,9 @@ import { houseBounds } from '@/domain/plan/scene';
 import { metres } from '../words';
 import type { Board } from './use-board';
 
-const PILL = { width: 64, height: 44 };
+const PILL = { width: 66, height: 44 };
 /** From the wall to the pill's edge, which leaves the wall free to be dragged. */
-const CLEARANCE = 8;
+const CLEARANCE = 10;
 const SHORTEST_WALL = 44;
 const MOST_PILLS = 24;
 
@@ -33,15 +33,14 @@ function startsInNotch(wall: Wall): boolean {
 function LengthPill({ camera: { view, size }, wall, onPress }: PillProps): ReactElement {
   const { t } = useTranslation();
   const length = distance(wall.from, wall.to);
-  const middle = pointAlong(wall, 0.5);
   const outward = scaled(outwardOf(wall), startsInNotch(wall) ? -1 : 1);
-  const offCentre = pointAlong(wall, wall.from.y < wall.to.y ? 0.25 : 0.75);
+  // Beside the middle of a room's upright wall there is a name.
+  const anchor = pointAlong(wall, 0.5 - (wall.shape.kind === 'room' ? directionOf(wall).y * 0.3 : 0));
   const place = useAnimatedStyle(() => {
+    const { x, y } = toScreen(view.get(), anchor);
     const { width } = size.get();
     const away = { x: outward.x * (PILL.width / 2 + CLEARANCE), y: outward.y * (PILL.height / 2 + CLEARANCE) };
-    const fitsOutside = Math.abs(toScreen(view.get(), middle).x + away.x - width / 2) < (width - PILL.width) / 2;
-    // Inside, the middle is taken by the room's name.
-    const { x, y } = toScreen(view.get(), fitsOutside ? middle : offCentre);
+    const fitsOutside = Math.abs(x + away.x - width / 2) < (width - PILL.width) / 2;
     const side = fitsOutside ? 1 : -1;
     return {
       display: length * view.get().scale < SHORTEST_WALL ? 'none' : 'flex',
@@ -49,7 +48,7 @@ function LengthPill({ camera: { view, size }, wall, onPress }: PillProps): React
     };
   });
   const pill = (
-    <View className="rounded-full bg-ink px-2 py-1">
+    <View className="rounded-full bg-ink px-[7px] py-1">
       <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1} className="text-on-ink tabular-nums">
         {metres(length)}
       </Text>
@@ -101,13 +100,12 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   pill: {
     position: 'absolute',
-    left: -PILL.width,
+    left: -PILL.width / 2,
     top: -PILL.height / 2,
-    width: 2 * PILL.width,
+    width: PILL.width,
     height: PILL.height,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
   inert: { pointerEvents: 'none' },
 });
