@@ -2,7 +2,7 @@ import { polygonArea } from '@/domain/geometry/polygon';
 
 import { box, homeRecords, ring } from '../plan/homes';
 import { button, control, launch, launchWith, sheet, stored, text } from './support/app';
-import { fingersOnPlan, pickTool, sheetsGone } from './support/editor';
+import { fingersOnPlan, pickTool, sheetsGone, tapLength } from './support/editor';
 import { marker } from './support/plan';
 import { expect, test } from './support/test';
 import { centreOf } from './support/touch';
@@ -72,7 +72,7 @@ test('case C9: a length is read as people type it, and kept', async ({ page }) =
   await plan.tap([1, 1]);
   for (const [at, typed] of ['5,10', '5.1', ' 5.10 m'].entries()) {
     if (at > 0) await button(page, 'Undo').tap();
-    await button(page, /^Side \d, 4\.0\sm/).tap();
+    await tapLength(page, /^Side \d, 4\.0\sm/);
     await control(sheet(page), 'textbox', 'Length').fill(typed);
     await button(sheet(page), 'Save').tap();
     await sheetsGone(page);
@@ -80,7 +80,7 @@ test('case C9: a length is read as people type it, and kept', async ({ page }) =
   }
   await launch(page, '/plan/edit');
   await (await fingersOnPlan(page, HOUSE)).tap([1, 1]);
-  await button(page, /^Side \d, 5\.10\sm/).tap();
+  await tapLength(page, /^Side \d, 5\.10\sm/);
 
   await control(sheet(page), 'textbox', 'Length').fill('8.5');
   await button(sheet(page), 'Save').tap();

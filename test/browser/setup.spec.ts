@@ -24,7 +24,7 @@ test('acceptance 1: a fresh install leads through setup to an empty Devices tab'
   await button(page, 'Create property').tap();
 
   await tab(page, 'Devices').tap();
-  await expect(text(page, 'No devices yet')).toBeVisible();
+  await expect(control(page, 'heading', 'No devices yet')).toBeVisible();
   const { name, landOutline } = await stored(page, 'property');
   expect([name, polygonArea(landOutline)]).toEqual(['Casa Verde', 615]);
 });

@@ -39,6 +39,13 @@ export async function fingersOnPlan(page, fitted, insets = EDITOR_INSETS) {
   };
 }
 
+/** Taps a length of the selected shape, whose name is like `Side 2, 4.0 m`. The board itself takes the touch. */
+export async function tapLength(page, name) {
+  const length = button(page, name);
+  await (await length.elementHandle()).waitForElementState('stable');
+  await (await fingers(page)).tap(await centreOf(length));
+}
+
 /** From Welcome to the first step on the board. */
 export async function startSetup(page, name) {
   await button(page, 'Create my property').tap();

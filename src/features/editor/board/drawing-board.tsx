@@ -9,6 +9,7 @@ import { useScheme } from '@/lib/theme/use-theme';
 
 import { LengthSheet } from '../sheets/length-sheet';
 import type { Studio } from '../studio';
+import { wallOfPillAt } from './dimensions';
 import { LengthPills } from './length-pills';
 import { Overlay } from './overlay';
 import type { Board } from './use-board';
@@ -19,8 +20,12 @@ type DrawingBoardProps = { studio: Studio; board: Board; camera: PlanCamera; ref
 /** The plan on its grid, under the studio's tools. */
 export function DrawingBoard({ studio, board, camera, ref }: DrawingBoardProps): ReactElement {
   const colors = EDITOR_COLORS[useScheme()];
-  const gesture = useFingerGesture(studio.finger, camera);
   const [typedWall, setTypedWall] = useState<Wall | null>(null);
+  const gesture = useFingerGesture(studio.finger, camera, (point) => {
+    const wall = wallOfPillAt(board, point, camera.view.get(), camera.size.get().width);
+    if (wall) setTypedWall(wall);
+    return wall !== undefined;
+  });
   const deviceId = board.subject?.kind === 'device' ? board.subject.id : undefined;
   return (
     <View ref={ref} testID="drawing-board" className="flex-1">

@@ -15,10 +15,11 @@ const CARD_REACH = 36;
 type CarriedDeviceProps = { deviceId: string; finger: Finger; camera: PlanCamera; surface: View | null };
 
 function carrying({ deviceId, finger, camera, surface }: CarriedDeviceProps): PanGesture {
-  let origin: Point = { x: 0, y: 0 };
+  // Changed in place, since each callback is compiled with its own copy of the variable.
+  const origin: Point = { x: 0, y: 0 };
   return Gesture.Pan()
     .runOnJS(true)
-    .onBegin(() => surface?.measureInWindow((x, y) => (origin = { x, y })))
+    .onBegin(() => surface?.measureInWindow((x, y) => Object.assign(origin, { x, y })))
     .onStart(() => finger.bring(deviceId))
     .onUpdate(({ absoluteX, absoluteY }) =>
       finger.move(touchAt(camera, { x: absoluteX - origin.x, y: absoluteY - origin.y })),
