@@ -9,7 +9,7 @@ type Place = Pick<Device, 'roomId' | 'zoneId'> & { floorId: string; position: Po
 const WALL_REACH = 0.2;
 
 /** The smallest wins, so that a pool is found within its lawn. */
-export function smallestAround<Area extends Room | Zone>(areas: readonly Area[], point: Point): Area | undefined {
+function smallestAround<Area extends Room | Zone>(areas: readonly Area[], point: Point): Area | undefined {
   return areas
     .filter((area) => containsPoint(area.polygon, point))
     .sort((a, b) => polygonArea(a.polygon) - polygonArea(b.polygon))[0];

@@ -99,6 +99,15 @@ test('a long press deletes a room, keeps its device, and can be taken back after
   expect(desk.view().floors).toHaveLength(2);
 });
 
+test('a device is dragged into another room, but never in place of the wall that it sits on', () => {
+  const desk = withFirstSelected({ devices: [{ position: { x: 3.9, y: 1.5 } }] });
+  desk.drag([4, 1.5], [5, 1.5]);
+  expect(desk.area('a')).toBe(15);
+  desk.tap([20, 20]);
+  desk.drag([3.9, 1.5], [7, 1]);
+  expect(desk.view().devices[0]).toMatchObject({ roomId: 'b', position: { x: 7, y: 1 } });
+});
+
 test('the history holds 50 steps', () => {
   const desk = withFirstSelected();
   for (let step = 1; step <= 55; step++) desk.commit([{ type: 'room', id: 'a', fields: { name: `Name ${step}` } }]);

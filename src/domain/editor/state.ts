@@ -53,3 +53,8 @@ const NO_POINTS: readonly Point[] = [];
 export function draftOf({ tool, drafts }: Pick<EditorState, 'tool' | 'drafts'>): readonly Point[] {
   return (isDrawnKind(tool) && drafts[tool]) || NO_POINTS;
 }
+
+/** Markers step aside while a shape is drawn or selected, since they would cover its corners. */
+export function showsDevices({ tool, selected }: EditorState): boolean {
+  return tool === 'device' || (selected ? selected.kind === 'device' : tool === 'select');
+}

@@ -7,9 +7,9 @@ import type { Change } from '@/domain/records/change';
 import type { HomeView } from '@/domain/records/home-view';
 
 import { withDevicesFollowing } from './following';
-import { isClosed, isSameShape, reshaping, type Shape, shapeProblem, shapesOn, wallsOf } from './shapes';
+import { isClosed, isSameShape, removal, reshaping, type Shape, shapeProblem, shapesOn, wallsOf } from './shapes';
 import type { Magnets } from './snap';
-import { AT_REST, type EditorState, type Fault, type ToolName } from './state';
+import { AT_REST, type EditorState, type Fault, showsDevices, type ToolName } from './state';
 
 const HISTORY_STEPS = 50;
 
@@ -57,12 +57,15 @@ export function createWorkbench({ start, ...options }: WorkbenchOptions): Workbe
     if (known?.view !== view() || known.floorId !== floorId) {
       known = { view: view(), floorId, shapes: shapesOn(view(), floorId) };
     }
-    return known.shapes;
+    return showsDevices(state.getState()) ? known.shapes : known.shapes.filter(({ kind }) => kind !== 'device');
   }
 
   function magnets(moving?: Point): Magnets {
-    const { ghost } = sceneOf(view(), state.getState().floorId);
-    const walls = [...shapes().flatMap(wallsOf), ...ghost.flatMap((ring) => edgesOf(ring))];
+    const { floorId, tool } = state.getState();
+    const { ghost } = sceneOf(view(), floorId);
+    // An outline that is being drawn again does not pull at its successor.
+    const staying = shapes().filter((shape) => shape.kind !== tool || removal(shape));
+    const walls = [...staying.flatMap(wallsOf), ...ghost.flatMap((ring) => edgesOf(ring))];
     const stays = (point: Point): boolean => !moving || !isSamePoint(point, moving);
     return {
       corners: [...new Set(walls.flatMap(({ from, to }) => [from, to]))].filter(stays),

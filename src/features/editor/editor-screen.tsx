@@ -1,4 +1,4 @@
-import { mdiChevronDown, mdiClose, mdiLayersOutline } from '@mdi/js';
+import { mdiChevronDown, mdiClose } from '@mdi/js';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,17 +61,16 @@ export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Edi
         <RoundButton icon={mdiClose} label={t('common.close')} onPress={navigation.goBack} />
         <Chip
           tone="raised"
-          icon={mdiLayersOutline}
           trailingIcon={mdiChevronDown}
           label={board.view.floors.find(({ id }) => id === floorId)?.name ?? t('editor.floors.title')}
           onPress={() => setSheet('floors')}
-          className="shrink px-3"
+          className="shrink gap-0.5 pr-2 pl-3.5"
         />
         <Button
           size="small"
           label={t('common.save')}
           onPress={() => studio.finish() && navigation.goBack()}
-          className="ml-auto px-5"
+          className="ml-auto min-w-[72px]"
         />
       </View>
       <DrawingBoard ref={setSurface} studio={studio} board={board} camera={camera} />

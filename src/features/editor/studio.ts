@@ -38,10 +38,11 @@ function keepDrawing(storage: KeyValueStorage, state: EditorState): void {
 function createStudio({ records, storage, start, ...options }: StudioOptions): Studio {
   const view = records.view.getState;
   const { drafts = {}, underWay } = (storage && readJson(storage, DRAWING_KEY, drawingSchema)) ?? {};
+  const resumes = start.tool !== 'device' && view().floors.some(({ id }) => id === underWay?.floorId);
   const editor = createEditor({
     ...options,
     view,
-    start: { ...start, drafts, ...(view().floors.some(({ id }) => id === underWay?.floorId) && underWay) },
+    start: { ...start, drafts, ...(resumes && underWay) },
     apply: (changes) => applyOrExplain(records, changes),
     onRemove: (shape) => {
       const name = shapeName(view(), shape);

@@ -1,6 +1,7 @@
 import type { Point } from '@domaplan/records';
 
 import { containsPoint, distance, distanceToEdges, distanceToSegment } from '@/domain/geometry';
+import { MARKER_RADIUS } from '@/domain/plan/markers';
 
 import { isClosed, isOuterWall, type Shape, wallsOf } from '../shapes';
 import { nearest } from '../snap';
@@ -29,15 +30,15 @@ export function covers(shape: Shape, touch: Touch): boolean {
   return distanceFromCentre(shape, touch.point) < Math.max(shape.radius ?? 0, REACH.handle / touch.scale);
 }
 
-export function deviceAt(shapes: readonly Shape[], { point, scale }: Touch): Shape | undefined {
+export function deviceAt(shapes: readonly Shape[], { point, scale }: Touch, reach = REACH.handle): Shape | undefined {
   const devices = shapes.filter(({ kind }) => kind === 'device');
-  return nearest(devices, (device) => distanceFromCentre(device, point), REACH.handle / scale);
+  return nearest(devices, (device) => distanceFromCentre(device, point), reach / scale);
 }
 
 /** Rooms cover the house, so its outline is taken by the outer wall itself. */
 export function shapeAt(shapes: readonly Shape[], touch: Touch): Shape | undefined {
   return (
-    deviceAt(shapes, touch) ??
+    deviceAt(shapes, touch, MARKER_RADIUS) ??
     shapes.find((shape) => isOuterWall(shape) && isOnLine(shape, touch)) ??
     shapes.find((shape) => covers(shape, touch)) ??
     shapes.find((shape) => isOnLine(shape, touch))

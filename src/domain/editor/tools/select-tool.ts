@@ -58,19 +58,14 @@ export function reshapeTool(bench: Workbench): Tool {
 
 /** Only a device moves without being selected first, so that one finger can pan from almost anywhere. */
 export function selectTool(bench: Workbench): Tool {
-  const markerAt = (touch: Touch): Shape | undefined => {
-    const shape = bench.selection();
-    const isOnCorner = shape && isDrawnKind(shape.kind) && cornerAt(shape.points, touch);
-    return isOnCorner ? undefined : deviceAt(bench.shapes(), touch);
-  };
   return {
     tap: (touch) => {
-      if (!markerAt(touch) && tapHandle(bench, touch)) return;
+      if (tapHandle(bench, touch)) return;
       const shape = shapeAt(bench.shapes(), touch);
       // Bare land is where a finger goes to let go of something.
       const letsGo = !shape || (shape.kind === 'land' && bench.selection() !== undefined);
       bench.state.setState({ selected: letsGo ? null : { kind: shape.kind, id: shape.id }, corner: null });
     },
-    grab: (touch) => markerDrag(bench, markerAt(touch), touch) ?? reshapeTool(bench).grab(touch),
+    grab: (touch) => markerDrag(bench, deviceAt(bench.shapes(), touch), touch) ?? reshapeTool(bench).grab(touch),
   };
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { foresee } from '@/domain/editor/following';
 import { isDrawnKind, isSameShape, type Shape, shapesOn } from '@/domain/editor/shapes';
-import { draftOf, type EditorState } from '@/domain/editor/state';
+import { draftOf, type EditorState, showsDevices } from '@/domain/editor/state';
 import { type PlanScene, sceneOf } from '@/domain/plan/scene';
 import { groundFloor, type HomeView } from '@/domain/records/home-view';
 
@@ -24,7 +24,11 @@ export function useBoard(studio: Studio): Board {
   const saved = useStore(studio.view);
   const { floorId, preview, tool } = state;
   const view = useMemo(() => ({ ...saved, ...foresee(saved, preview) }), [saved, preview]);
-  const scene = useMemo(() => sceneOf(view, floorId), [view, floorId]);
+  const hasMarkers = showsDevices(state);
+  const scene = useMemo(
+    () => sceneOf(hasMarkers ? view : { ...view, devices: [] }, floorId),
+    [view, floorId, hasMarkers],
+  );
   const draft = draftOf(state);
   const chosen = state.doomed ?? (isDrawnKind(tool) ? null : state.selected);
   const subject = useMemo(() => {

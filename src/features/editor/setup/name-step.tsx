@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { cleanName } from '@/domain/records/name';
 
+import { boundTo } from '../parts/bound-to';
 import { StepScreen } from './step-screen';
 
 const IDEAS = ['home', 'holiday', 'flat'] as const;
@@ -36,19 +37,12 @@ export function NameStep({ name, onType, onDone }: NameStepProps): ReactElement 
           validators={{ onSubmit: ({ value }) => nameError(value) }}
           listeners={{ onChange: ({ value }) => onType(value) }}
         >
-          {({ state, handleChange }) => (
+          {(field) => (
             <View className="gap-3">
-              <TextField
-                label={t('common.name')}
-                value={state.value}
-                error={state.meta.errors[0]}
-                returnKeyType="next"
-                onChangeText={handleChange}
-                onSubmitEditing={submit}
-              />
+              <TextField label={t('common.name')} {...boundTo(field)} returnKeyType="next" onSubmitEditing={submit} />
               <View className="flex-row flex-wrap gap-2">
                 {IDEAS.map((idea) => t(`editor.setup.ideas.${idea}`)).map((idea) => (
-                  <Chip key={idea} tone="raised" label={idea} onPress={() => handleChange(idea)} />
+                  <Chip key={idea} tone="raised" label={idea} onPress={() => field.handleChange(idea)} />
                 ))}
               </View>
             </View>

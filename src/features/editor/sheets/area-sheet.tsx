@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { Shape } from '@/domain/editor/shapes';
 import { cleanName } from '@/domain/records/name';
 
+import { boundTo } from '../parts/bound-to';
 import type { Studio } from '../studio';
 import { sizeOf, unusedName } from '../words';
 
@@ -98,15 +99,7 @@ function AreaForm({ studio, shape: { kind, id }, onClose }: AreaProps): ReactEle
         </View>
       )}
       <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
-        {(field) => (
-          <TextField
-            label={t('common.name')}
-            value={field.state.value}
-            error={field.state.meta.errors[0]}
-            onChangeText={field.handleChange}
-            onSubmitEditing={submit}
-          />
-        )}
+        {(field) => <TextField label={t('common.name')} {...boundTo(field)} onSubmitEditing={submit} />}
       </form.Field>
       <Button label={t(saved ? 'common.save' : 'common.add')} onPress={submit} />
     </>

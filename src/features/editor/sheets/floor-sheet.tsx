@@ -16,6 +16,7 @@ import { TextField } from '@/components/ui/text-field';
 import { cleanName } from '@/domain/records/name';
 import { useFormat } from '@/lib/format';
 
+import { boundTo } from '../parts/bound-to';
 import type { Studio } from '../studio';
 
 const LEVELS = { min: LIMITS.lowestLevel, max: LIMITS.highestLevel, step: 1 };
@@ -52,14 +53,7 @@ function FloorForm({ studio, floor, onClose }: FloorProps): ReactElement {
   return (
     <>
       <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
-        {({ state, handleChange }) => (
-          <TextField
-            label={t('common.name')}
-            value={state.value}
-            error={state.meta.errors[0]}
-            onChangeText={handleChange}
-          />
-        )}
+        {(field) => <TextField label={t('common.name')} {...boundTo(field)} />}
       </form.Field>
       <form.Field name="level" validators={{ onChange: ({ value }) => levelError(value) }}>
         {({ state, handleChange }) => (

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import type { Wall } from '@/domain/editor/walls';
 import { distance } from '@/domain/geometry';
 
+import { boundTo } from '../parts/bound-to';
 import { MetresField } from '../parts/metres-field';
 import type { Studio } from '../studio';
 import { faultMessage, lengthText, readLength } from '../words';
@@ -29,15 +30,7 @@ function LengthForm({ studio, wall, onClose }: LengthProps): ReactElement {
   return (
     <>
       <form.Field name="length" validators={{ onSubmit: ({ value }) => readLength(value, SHORTEST_WALL).error }}>
-        {(field) => (
-          <MetresField
-            label={t('editor.length')}
-            value={field.state.value}
-            error={field.state.meta.errors[0]}
-            onChangeText={field.handleChange}
-            onSubmitEditing={submit}
-          />
-        )}
+        {(field) => <MetresField label={t('editor.length')} {...boundTo(field)} onSubmitEditing={submit} />}
       </form.Field>
       <Button label={t('common.save')} onPress={submit} />
     </>
