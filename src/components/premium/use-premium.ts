@@ -29,13 +29,15 @@ export function usePremiumGate(): (feature: PremiumFeature, proceed: () => void)
   const standing = useStanding();
   return (feature, proceed) => {
     if (allows(feature, standing)) proceed();
-    else upgradeRequest.setState({ feature, proceed }, true);
+    else openUpgrade(feature, proceed);
   };
 }
 
-const openUpgrade = (feature?: PremiumFeature): void => upgradeRequest.setState({ feature }, true);
+function openUpgrade(feature?: PremiumFeature, proceed?: () => void): void {
+  upgradeRequest.setState({ feature, proceed }, true);
+}
 
-/** With a feature, the sheet leads with it. */
-export function useOpenUpgrade(): (feature?: PremiumFeature) => void {
+/** With a feature, the sheet leads with it. `proceed` runs after a purchase. */
+export function useOpenUpgrade(): typeof openUpgrade {
   return openUpgrade;
 }

@@ -148,10 +148,6 @@ export function offeredControls(device: Controllable): Control[] {
   });
 }
 
-export function offeredReadings(device: Controllable): Reading[] {
-  return READINGS.filter((reading) => device.capabilities.includes(reading));
-}
-
 /** The control behind a device's one on/off button. */
 export function switchControl(device: Controllable): 'on' | 'heat' | null {
   return (['on', 'heat'] as const).find((control) => device.capabilities.includes(control)) ?? null;

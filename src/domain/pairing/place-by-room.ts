@@ -7,7 +7,7 @@ import { foldText } from '../text';
 
 export type Place = Pick<Device, 'floorId' | 'roomId' | 'zoneId' | 'position'>;
 
-export const IN_TRAY: Place = { floorId: null, roomId: null, zoneId: null, position: null };
+const IN_TRAY: Place = { floorId: null, roomId: null, zoneId: null, position: null };
 
 type Area = Room | Zone;
 

@@ -33,31 +33,29 @@ export function ChooseMany({ offer }: { offer: Offer }): ReactElement {
   const count = chosen.length;
   const areTicked = (devices: readonly FoundDevice[]): boolean => devices.every(({ handle }) => ticked.has(handle));
 
-  function fitsAllowance(wanted: number): boolean {
-    if (wanted > allowance) openUpgrade('devices');
-    return wanted <= allowance;
+  function withinAllowance(wanted: number, proceed: () => void): void {
+    if (wanted > allowance) openUpgrade('devices', proceed);
+    else proceed();
   }
 
   function toggle(devices: readonly FoundDevice[]): void {
     const next = new Set(ticked);
     const clears = areTicked(devices);
     devices.forEach(({ handle }) => (clears ? next.delete(handle) : next.add(handle)));
-    if (clears || fitsAllowance(next.size)) setTicked(next);
+    withinAllowance(clears ? 0 : next.size, () => setTicked(next));
   }
 
-  // Sync may have brought more devices since these were ticked.
-  const add = (devices: readonly FoundDevice[]): string[] | null =>
-    fitsAllowance(devices.length) ? offer.linker.add(devices) : null;
-
-  function addOne(named: FoundDevice): void {
-    const [deviceId] = add([{ ...named, room: null }]) ?? [];
-    if (deviceId) navigation.replace('PlaceDevice', { deviceId });
+  function add(devices: readonly FoundDevice[], onAdded: (deviceIds: string[]) => void): void {
+    // Sync may have brought more devices since these were ticked.
+    withinAllowance(devices.length, () => {
+      const deviceIds = offer.linker.add(devices);
+      if (deviceIds) onAdded(deviceIds);
+    });
   }
 
-  function addAll(): void {
-    const deviceIds = add(chosen);
-    if (deviceIds) flow.replace({ name: 'placed', deviceIds });
-  }
+  const addOne = (named: FoundDevice): void =>
+    add([{ ...named, room: null }], ([deviceId = '']) => navigation.replace('PlaceDevice', { deviceId }));
+  const addAll = (): void => add(chosen, (deviceIds) => flow.replace({ name: 'placed', deviceIds }));
 
   function tickAllButton(members: readonly DeviceCandidate[], room?: string): ReactElement | null {
     const devices = newAmong(members);
