@@ -26,6 +26,8 @@ type Picked = { selection: Selection; flies: boolean; showsControls: boolean };
 
 /** How much shows around a device that was looked for, and around those of a merged marker. */
 const SURROUNDINGS_METRES = { device: 5, group: 3, area: 3 };
+/** What is only pointed out keeps enough of the home around it to tell where it is. */
+const POINTED_OUT_METRES = 16;
 
 /** What is picked, with a camera that keeps it in view above its sheet and comes back afterwards. */
 export function useSelection(camera: PlanCamera): Selecting {
@@ -43,14 +45,17 @@ export function useSelection(camera: PlanCamera): Selecting {
       cameFrom.current = null;
       return;
     }
-    const { selection, flies } = picked;
+    const { selection, flies, showsControls } = picked;
     const points = pointsOf(view.getState(), selection);
     if (!points[0]) return;
     cameFrom.current = flies
       ? null
       : { view: cameFrom.current?.view ?? camera.destination(), leftForSheet: covered > 0 };
     if (flies || selection.type === 'group') {
-      camera.fit(frameAround(points, SURROUNDINGS_METRES[selection.type]), covered);
+      camera.fit(
+        frameAround(points, showsControls ? SURROUNDINGS_METRES[selection.type] : POINTED_OUT_METRES),
+        covered,
+      );
     } else {
       camera.reveal(centreOf(frameAround(points)), covered);
     }
