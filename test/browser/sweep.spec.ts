@@ -1,13 +1,11 @@
-import { createInstance } from 'i18next';
-
 import { LANGUAGES } from '@/lib/languages';
-import { TRANSLATIONS } from '@/translations';
 
 import { PHONE, SMALL_PHONE, stored, TABLET, UPRIGHT_TABLET } from './support/app';
 import { audit } from './support/audit';
 import { test } from './support/sync';
 import { expect } from './support/test';
 import { TOURS } from './support/tours';
+import { wordsIn } from './support/words';
 
 const VIEWPORTS = { small: SMALL_PHONE, phone: PHONE, tablet: TABLET, upright: UPRIGHT_TABLET };
 const SETTLE_MS = 600;
@@ -17,10 +15,7 @@ const QUICK = ['small dark de', 'tablet light fr'];
 
 function sweep(size, colorScheme, language) {
   const title = `${size} ${colorScheme} ${language}`;
-  const { t } = createInstance(
-    { lng: language, resources: { [language]: { translation: TRANSLATIONS[language] } }, initAsync: false },
-    () => {},
-  );
+  const t = wordsIn(language);
 
   test.describe(`sweep ${title}`, { tag: QUICK.includes(title) ? [] : ['@full'] }, () => {
     test.use({ viewport: VIEWPORTS[size], colorScheme, locale: language, contextOptions: { reducedMotion: 'reduce' } });

@@ -7,8 +7,7 @@ import { signInWith } from './sync';
 import { flip, tickBox } from './pairing';
 import { tapMarker } from './plan';
 import { setPremium } from './premium';
-
-const starting = (words) => new RegExp(`^${words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+import { starting } from './words';
 
 async function closeSheet(page) {
   await page.keyboard.press('Escape');

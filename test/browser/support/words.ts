@@ -1,0 +1,12 @@
+import { createInstance } from 'i18next';
+
+import { TRANSLATIONS } from '@/translations';
+
+/** The app's own `t`, for tests that run in any language. */
+export const wordsIn = (language) =>
+  createInstance(
+    { lng: language, resources: { [language]: { translation: TRANSLATIONS[language] } }, initAsync: false },
+    () => {},
+  ).t;
+
+export const starting = (words) => new RegExp(`^${words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
