@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { ConfirmHost } from '@/components/ui/confirm';
+import { SheetLayer } from '@/components/ui/sheet-stack';
 import { ToastHost } from '@/components/ui/toast';
 import { FullscreenCameraScreen } from '@/features/cameras/fullscreen-camera-screen';
 import { DeviceDetailScreen } from '@/features/devices/device-detail-screen';
@@ -35,6 +36,8 @@ import { useHomeAlerts } from './use-home-alerts';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+/** From iOS 26 a swipe anywhere goes back, which a slider's drag would set off. */
+const EVERY_SCREEN = { headerShown: false, fullScreenGestureEnabled: false };
 /** A swipe from the edge would fight with drawing and panning. */
 const NO_SWIPE = { gestureEnabled: false };
 
@@ -54,43 +57,45 @@ export function RootNavigator({ extraScreens }: { extraScreens: ExtraScreens }):
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <DemoFrame>
         <PortalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {hasProperty ? (
-              <Stack.Group navigationKey={instanceId}>
-                <Stack.Screen name="Dashboard" component={Dashboard} />
-                <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE} />
-                <Stack.Screen name="PlaceDevice" component={PlaceDeviceScreen} options={NO_SWIPE} />
-                <Stack.Screen
-                  name="FullscreenPlan"
-                  component={FullscreenPlanScreen}
-                  options={{ ...NO_SWIPE, animation: 'fade' }}
-                />
-                <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
-                <Stack.Screen name="Connections" component={ConnectionsScreen} />
-                <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
-                <Stack.Screen name="DeviceEdit" component={DeviceEditScreen} />
-                <Stack.Screen name="Area" component={AreaScreen} />
-                <Stack.Screen
-                  name="FullscreenCamera"
-                  component={FullscreenCameraScreen}
-                  options={{ animation: 'fade' }}
-                />
-                <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
-                <Stack.Screen name="Sync" component={SyncScreen} />
-                <Stack.Screen name="About" component={AboutScreen} />
-                <Stack.Screen name="Notices" component={NoticesScreen} />
-              </Stack.Group>
-            ) : (
-              <Stack.Group navigationKey={instanceId}>
-                <Stack.Screen name="Welcome" component={WelcomeScreen} />
-                <Stack.Screen name="Setup" component={SetupScreen} options={NO_SWIPE} />
-              </Stack.Group>
-            )}
-            <Stack.Screen name="Backups" component={BackupsScreen} navigationKey={`${instanceId}/${hasProperty}`} />
-            {Object.entries(extraScreens).map(([path, component]) => (
-              <Stack.Screen key={path} name={path as keyof RootRoutes} component={component} />
-            ))}
-          </Stack.Navigator>
+          <SheetLayer>
+            <Stack.Navigator screenOptions={EVERY_SCREEN}>
+              {hasProperty ? (
+                <Stack.Group navigationKey={instanceId}>
+                  <Stack.Screen name="Dashboard" component={Dashboard} />
+                  <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE} />
+                  <Stack.Screen name="PlaceDevice" component={PlaceDeviceScreen} options={NO_SWIPE} />
+                  <Stack.Screen
+                    name="FullscreenPlan"
+                    component={FullscreenPlanScreen}
+                    options={{ ...NO_SWIPE, animation: 'fade' }}
+                  />
+                  <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+                  <Stack.Screen name="Connections" component={ConnectionsScreen} />
+                  <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+                  <Stack.Screen name="DeviceEdit" component={DeviceEditScreen} />
+                  <Stack.Screen name="Area" component={AreaScreen} />
+                  <Stack.Screen
+                    name="FullscreenCamera"
+                    component={FullscreenCameraScreen}
+                    options={{ animation: 'fade' }}
+                  />
+                  <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
+                  <Stack.Screen name="Sync" component={SyncScreen} />
+                  <Stack.Screen name="About" component={AboutScreen} />
+                  <Stack.Screen name="Notices" component={NoticesScreen} />
+                </Stack.Group>
+              ) : (
+                <Stack.Group navigationKey={instanceId}>
+                  <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                  <Stack.Screen name="Setup" component={SetupScreen} options={NO_SWIPE} />
+                </Stack.Group>
+              )}
+              <Stack.Screen name="Backups" component={BackupsScreen} navigationKey={`${instanceId}/${hasProperty}`} />
+              {Object.entries(extraScreens).map(([path, component]) => (
+                <Stack.Screen key={path} name={path as keyof RootRoutes} component={component} />
+              ))}
+            </Stack.Navigator>
+          </SheetLayer>
           <WidgetArrivals />
           <UpgradeSheet />
           <PropertyChoiceSheet />

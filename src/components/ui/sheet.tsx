@@ -24,10 +24,13 @@ import { GUTTER } from '@/lib/layout';
 import { MOTION } from '@/lib/theme/motion';
 
 import { RoundButton } from './round-button';
+import { SheetLayer, useSheetInFront } from './sheet-stack';
 import { Text } from './text';
 import { useBackPress } from './use-back-press';
 
 const MAX_WIDTH = 520;
+/** What the tallest sheet leaves of the screen behind it, to tap on. */
+const TOP_GAP = 48;
 
 export const InsideSheet = createContext(false);
 
@@ -73,7 +76,7 @@ function Grabber(): ReactElement {
 function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useRef<BottomSheet>(null);
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   useBackPress(visible, onClose);
   // The animation keeps the callback that it started with, which must not close a later opening.
@@ -95,8 +98,7 @@ function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: S
       accessibilityLabel={null}
       enablePanDownToClose
       animationConfigs={MOTION}
-      topInset={top}
-      maxDynamicContentSize={height - top - 48}
+      topInset={top + TOP_GAP}
       keyboardBlurBehavior="restore"
       // Sliders and sideways lists inside keep their own drags.
       activeOffsetY={[-12, 12]}
@@ -139,6 +141,7 @@ function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: S
 export function Sheet(props: SheetProps): ReactElement | null {
   const { visible } = props;
   const id = useId();
+  useSheetInFront(id, visible, props.title);
   const [shown, setShown] = useState({ opening: 0, visible: false, props: null as SheetProps | null });
   if (visible !== shown.visible || (visible && props !== shown.props)) {
     setShown({
@@ -157,7 +160,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return (
     shown.props && (
       <Portal>
-        <PresentedSheet key={`${id}/${shown.opening}`} {...shown.props} visible={visible} />
+        <SheetLayer key={`${id}/${shown.opening}`} id={id}>
+          <PresentedSheet {...shown.props} visible={visible} />
+        </SheetLayer>
       </Portal>
     )
   );
