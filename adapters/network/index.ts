@@ -7,7 +7,12 @@ type PhoneWebSocket = new (url: string, protocols: null, options: { headers?: Re
 
 export function createNetwork(): Network {
   return {
-    fetch: (url, init) => fetch(url, init),
+    fetch: (url, init) => {
+      const headers = new Headers(init?.headers);
+      // iOS caches a reply that does not forbid it, such as a camera's snapshot, and Expo's fetch ignores `cache`.
+      headers.set('Cache-Control', 'no-cache, no-store');
+      return fetch(url, { ...init, headers });
+    },
     openSocket: (url, listener, headers) =>
       listenTo(new (WebSocket as unknown as PhoneWebSocket)(url, null, { headers }), listener),
     browse: (type, onService) => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { DriverFailure } from '@/services/driver-failure';
 
 import { createMjpegParser, LARGEST_FRAME_BYTES } from './mjpeg';
+import { readPictures } from './pictures';
 
 const jpeg = fc.uint8Array({ maxLength: 300 }).map((bytes) => Buffer.from([0xff, 0xd8, ...bytes, 0xff, 0xd9]));
 
@@ -37,6 +38,27 @@ test('every picture comes out whole, wherever the stream is cut, with or without
     { seed: 11 },
   );
 });
+
+test.each(['image/jpeg', 'multipart/x-mixed-replace; boundary=frame'])(
+  'a stream that iOS has stripped of its boundaries, and calls %s, gives each picture with its thumbnail',
+  async (type) => {
+    const pictures = ['01', '02', '03'].map((scan) => `ffd8ffe1ffd8ffdb00ffd9ffdb${scan.repeat(9)}ffd9`);
+    const stream = Buffer.from(pictures.join(''), 'hex');
+    for (const size of [1, 2, 7]) {
+      const body = new ReadableStream({
+        start(controller) {
+          controller.enqueue(new Uint8Array());
+          for (let at = 0; at < stream.length; at += size) controller.enqueue(stream.subarray(at, at + size));
+          controller.close();
+        },
+      });
+      const read: string[] = [];
+      const response = new Response(body, { headers: { 'content-type': type } });
+      await readPictures(response, (picture) => read.push(Buffer.from(picture).toString('hex')));
+      expect(read).toEqual(pictures);
+    }
+  },
+);
 
 test('pictures larger than its buffer come out whole', () => {
   const pictures = [1, 2, 3, 4].map((n) => Buffer.alloc(n * 70_000, n));

@@ -1,51 +1,36 @@
 import { DriverFailure } from '@/services/driver-failure';
 
+import { createByteQueue } from './byte-queue';
+
 export const LARGEST_FRAME_BYTES = 8_000_000;
 
 const encoder = new TextEncoder();
 const HEADERS_END = encoder.encode('\r\n\r\n');
 const PADDING = encoder.encode('\r\n-');
+const JPEG_START = Uint8Array.of(0xff, 0xd8);
+const JPEG_END = [0xff, 0xd9];
 
-/** Takes a multipart stream in chunks cut anywhere, and gives the pictures that each chunk completes. */
-export function createMjpegParser(boundary: string): (chunk: Uint8Array) => Uint8Array[] {
+/** Takes a body in chunks cut anywhere, and gives the pictures that each chunk completes. */
+export type PictureParser = (chunk: Uint8Array) => Uint8Array[];
+
+function parserOf(append: (chunk: Uint8Array) => void, nextPicture: () => Uint8Array | null): PictureParser {
+  return (chunk) => {
+    append(chunk);
+    const pictures: Uint8Array[] = [];
+    for (let picture = nextPicture(); picture; picture = nextPicture()) pictures.push(picture);
+    return pictures;
+  };
+}
+
+function withoutPadding(bytes: Uint8Array): Uint8Array {
+  return bytes.subarray(0, bytes.findLastIndex((byte) => !PADDING.includes(byte)) + 1);
+}
+
+export function createMjpegParser(boundary: string): PictureParser {
   // Cameras declare the boundary with its two dashes, or without.
   const delimiter = encoder.encode(`--${boundary.replace(/^-+/, '')}`);
-  let buffer = new Uint8Array(64 * 1024);
-  let start = 0;
-  let end = 0;
-  /** How far past `start` a search has already looked. */
-  let searched = 0;
+  const { append, take, takeUpTo } = createByteQueue(LARGEST_FRAME_BYTES);
   let expecting: 'delimiter' | 'headers' | { length: number | null } = 'delimiter';
-
-  function append(chunk: Uint8Array): void {
-    if (end + chunk.length > buffer.length) {
-      const kept = buffer.subarray(start, end);
-      const needed = (kept.length + chunk.length) * 2;
-      if (needed > buffer.length) buffer = new Uint8Array(needed);
-      buffer.set(kept);
-      [start, end] = [0, kept.length];
-    }
-    buffer.set(chunk, end);
-    end += chunk.length;
-  }
-
-  function take(length: number): Uint8Array | null {
-    if (end - start < length) return null;
-    searched = 0;
-    start += length;
-    return buffer.slice(start - length, start);
-  }
-
-  function takeUpTo(mark: Uint8Array): Uint8Array | null {
-    const unread = buffer.subarray(start, end);
-    const [first = 0] = mark;
-    for (let at = unread.indexOf(first, searched); at >= 0; at = unread.indexOf(first, at + 1)) {
-      if (mark.every((byte, offset) => unread[at + offset] === byte)) return take(at);
-    }
-    searched = Math.max(0, unread.length - mark.length);
-    if (unread.length > LARGEST_FRAME_BYTES) throw new DriverFailure('badReply');
-    return null;
-  }
 
   function nextPicture(): Uint8Array | null {
     if (expecting === 'delimiter') {
@@ -64,13 +49,20 @@ export function createMjpegParser(boundary: string): (chunk: Uint8Array) => Uint
     const body = length === null ? takeUpTo(delimiter) : take(length);
     if (!body) return null;
     expecting = 'delimiter';
-    return length === null ? body.subarray(0, body.findLastIndex((byte) => !PADDING.includes(byte)) + 1) : body;
+    return length === null ? withoutPadding(body) : body;
   }
 
-  return (chunk) => {
-    append(chunk);
-    const pictures: Uint8Array[] = [];
-    for (let picture = nextPicture(); picture; picture = nextPicture()) pictures.push(picture);
-    return pictures;
-  };
+  return parserOf(append, nextPicture);
+}
+
+function endsJpeg(bytes: Uint8Array): boolean {
+  const picture = withoutPadding(bytes);
+  return JPEG_END.every((byte, at) => picture.at(at - JPEG_END.length) === byte);
+}
+
+/** For pictures with no boundary between them. `rest` is the last one, which only the end of the body completes. */
+export function createJpegRunParser(): { parse: PictureParser; rest: () => Uint8Array } {
+  const { append, takeUpTo, unread } = createByteQueue(LARGEST_FRAME_BYTES);
+  // A start inside a picture is that of its thumbnail.
+  return { parse: parserOf(append, () => takeUpTo(JPEG_START, endsJpeg)), rest: unread };
 }

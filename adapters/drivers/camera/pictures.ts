@@ -2,10 +2,10 @@ import { fromUint8Array } from 'js-base64';
 
 import { DriverFailure } from '@/services/driver-failure';
 
-import { openRequest, readBytes, readChunks, statusFailure } from '../../network/http';
+import { openRequest, readChunks, statusFailure } from '../../network/http';
 import type { Network } from '../../network/network';
 import { authorization, type Login } from './login';
-import { createMjpegParser, LARGEST_FRAME_BYTES } from './mjpeg';
+import { createJpegRunParser, createMjpegParser, type PictureParser } from './mjpeg';
 
 export type CameraRequest = (url: string, signal: AbortSignal) => Promise<Response>;
 
@@ -39,24 +39,35 @@ export function contentType(response: Response): string {
 
 /** By a picture's first byte, since cameras mislabel them. */
 const IMAGE_TYPES: Record<number, string> = { 0xff: 'jpeg', 0x89: 'png', 0x47: 'gif', 0x52: 'webp' };
+const typeOf = (picture: Uint8Array): string | undefined => IMAGE_TYPES[picture[0] ?? 0];
 
 export function pictureUri(picture: Uint8Array): string {
-  const type = IMAGE_TYPES[picture[0] ?? 0];
+  const type = typeOf(picture);
   if (!type) throw new DriverFailure('badReply');
   return `data:image/${type};base64,${fromUint8Array(picture)}`;
 }
 
-/** Hands over the one picture of a snapshot, or each of an MJPEG stream until it ends. */
+/**
+ * Hands over the one picture of a snapshot, or each of an MJPEG stream until it ends.
+ * iOS takes such a stream apart itself, and passes on its pictures back to back, with no boundary.
+ */
 export async function readPictures(response: Response, onPicture: (picture: Uint8Array) => void): Promise<void> {
-  const boundary = /^multipart\/.*boundary\s*=\s*"?([^";]+)/i.exec(contentType(response))?.[1];
-  if (boundary === undefined) return onPicture(await readBytes(response, LARGEST_FRAME_BYTES));
-  const parse = createMjpegParser(boundary.trim());
+  const boundary = /^multipart\/.*boundary\s*=\s*"?([^";]+)/i.exec(contentType(response))?.[1]?.trim();
+  const bare = createJpegRunParser();
+  let parse: PictureParser | undefined;
   let hadPicture = false;
-  await readChunks(response, (chunk) => {
-    const latest = parse(chunk).at(-1);
-    if (!latest?.length) return;
+
+  function offer(picture: Uint8Array | undefined): void {
+    if (!picture?.length) return;
     hadPicture = true;
-    onPicture(latest);
+    onPicture(picture);
+  }
+
+  await readChunks(response, (chunk) => {
+    if (chunk.length === 0) return;
+    parse ??= boundary === undefined || typeOf(chunk) === 'jpeg' ? bare.parse : createMjpegParser(boundary);
+    offer(parse(chunk).at(-1));
   });
+  offer(bare.rest());
   if (!hadPicture) throw new DriverFailure('badReply');
 }

@@ -14,7 +14,7 @@ export function StreamView({ stream, onProgress, onFailure }: StreamViewProps): 
     created.timeUpdateEventInterval = 1;
   });
   const shownTime = useRef(0);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
   // The event also comes while a stream is stalled, so only a time that moved counts.
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (currentTime !== shownTime.current) onProgress();
