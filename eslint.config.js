@@ -6,6 +6,19 @@ const { defineConfig } = require('eslint/config');
 const LAYERS = ['app', 'features', 'components', 'stores', 'services', 'domain', 'lib', 'translations'];
 const TESTS = ['**/*.test.*', '**/test/**'];
 
+/** Chromium and Node have these, so no test would miss them. */
+const NOT_ON_A_PHONE = {
+  globals: ['Buffer', 'crypto', 'document', 'localStorage'],
+  properties: [
+    ...['toSorted', 'formatRange', 'throwIfAborted'].map((property) => ({ property })),
+    ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+    ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+      (property) => ({ object: 'Intl', property }),
+    ),
+  ],
+};
+const message = 'A phone may lack it.';
+
 const zones = [
   ...LAYERS.slice(1).map((layer, at) => ({
     target: `./src/${layer}`,
@@ -56,6 +69,14 @@ module.exports = defineConfig([
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour of src/lib/theme.' },
       ],
+    },
+  },
+  {
+    files: ['{src,adapters,demo,packages}/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE.globals.map((name) => ({ name, message }))],
+      'no-restricted-properties': ['error', ...NOT_ON_A_PHONE.properties.map((each) => ({ ...each, message }))],
     },
   },
   {
