@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { columnsFor } from '@/lib/layout';
 
@@ -79,6 +79,7 @@ export function CardGrid<T>({ sections, renderCard, topic, header, empty }: Card
           ListEmptyComponent={empty}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={{ paddingBottom }}
         />
       )}

@@ -5,6 +5,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const LEVELS = {
   info: { fill: 'bg-sunken', text: 'text-quiet', color: 'quiet', icon: mdiInformationOutline },
@@ -17,6 +18,7 @@ type NoticeProps = { level?: keyof typeof LEVELS; message: string; children?: Re
 /** A message that stays in place, with an optional button under it. */
 export function Notice({ level = 'info', message, children, className }: NoticeProps): ReactElement {
   const { fill, text, color, icon } = LEVELS[level];
+  useAnnouncement(level === 'error' ? message : undefined);
   return (
     <View
       role={level === 'error' ? 'alert' : undefined}

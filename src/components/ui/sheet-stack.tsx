@@ -1,17 +1,18 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
+
+import { useAnnouncement } from './use-announcement';
 
 /** From the lowest to the one in front. */
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Puts a sheet in front while it is open. The keyboard of a field behind it would cover it, and its own outstay it. */
 export function useSheetInFront(id: string, isOpen: boolean, title: string): void {
-  const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
+  useAnnouncement(isOpen ? title : undefined);
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
-    announce();
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => {
       Keyboard.dismiss();

@@ -7,6 +7,7 @@ import { useColors, useScheme } from '@/lib/theme/use-theme';
 import { InsideSheet } from './sheet';
 import { SheetInput } from './sheet-input';
 import { MAX_FONT_SCALE, Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** The bare input, in the app's type and colours, that works inside a sheet too. */
 export function Input({ style, ...props }: TextInputProps): ReactElement {
@@ -40,6 +41,7 @@ export function TextField({
   const edge = error ? 'border-danger' : focused ? 'border-ink' : 'border-hairline';
   const fill = use(InsideSheet) ? 'bg-sunken' : 'bg-card';
   const message = error ?? help;
+  useAnnouncement(error);
   return (
     <View className={twMerge('gap-1.5', className)}>
       <View className={twMerge('flex-row items-center gap-2 rounded-2xl border px-4', fill, edge)}>
