@@ -15,16 +15,17 @@ type SegmentedProps<T> = {
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
-  className?: string;
+  /** Only as wide as its labels. On a phone, choices that grow would widen it to all the room there is. */
+  snug?: boolean;
 };
 
 /** A capsule of choices, of which the chosen one is ink. */
-export function Segmented<T>({ label, options, value, onChange, className }: SegmentedProps<T>): ReactElement {
+export function Segmented<T>({ label, options, value, onChange, snug }: SegmentedProps<T>): ReactElement {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={twMerge('flex-row rounded-full px-1', TONES.raised.fill, className)}
+      className={twMerge('flex-row rounded-full px-1', TONES.raised.fill, snug && 'shrink')}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -35,7 +36,7 @@ export function Segmented<T>({ label, options, value, onChange, className }: Seg
             aria-checked={selected}
             label={option.label}
             onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow py-1"
+            className={twMerge('min-h-11 shrink py-1', !snug && 'grow')}
           >
             <View className={twMerge('grow items-center justify-center rounded-full px-3.5', selected && 'bg-ink')}>
               <Text variant="control" numberOfLines={1} className={selected ? 'text-on-ink' : undefined}>

@@ -16,7 +16,7 @@ import type { EnergyView } from './use-energy-view';
 import { dayName, kilowattHours, NO_FIGURE } from './words';
 
 /** Two share a row, and a long figure takes one of its own. */
-const HALF_OR_WHOLE = 'min-w-[46%] basis-auto';
+const HALF_OR_WHOLE = 'min-w-[46%] flex-auto';
 
 function PowerCard({ monitor }: { monitor: Device }): ReactElement | null {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ function PeriodControls({ view: { period, today, show } }: { view: EnergyView })
     <View className="flex-row items-center gap-2">
       <Segmented
         label={t('energy.period')}
-        className="shrink"
+        snug
         options={KINDS.map((value) => ({ value, label: t(`energy.${value}.name`) }))}
         value={kind}
         // A week belongs to the month that holds its Thursday.
