@@ -1,9 +1,10 @@
+import type { Point } from '@domaplan/records';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { PlanCamera } from '@/components/plan/use-plan-camera';
 import { useShownFloor } from '@/components/plan/use-shown-floor';
-import { centreOf } from '@/domain/geometry';
-import type { Camera } from '@/domain/plan/camera';
+import { centreOf, distance } from '@/domain/geometry';
+import { type Camera, clamp } from '@/domain/plan/camera';
 import { frameAround } from '@/domain/plan/scene';
 import { floorIdOf } from '@/domain/plan/search';
 import { useHome, useHomeView } from '@/stores/hooks';
@@ -24,10 +25,22 @@ export type Selecting = {
 
 type Picked = { selection: Selection; flies: boolean; showsControls: boolean };
 
-/** How much shows around a device that was looked for, and around those of a merged marker. */
-const SURROUNDINGS_METRES = { device: 5, group: 3, area: 3 };
-/** What is only pointed out keeps enough of the home around it to tell where it is. */
-const POINTED_OUT_METRES = 16;
+/** How much of the home shows around what the view flies to. */
+const SURROUNDINGS_METRES = { closest: 3, device: 8, widest: 16 };
+/** About this many markers fit across a phone with room for a thumb. */
+const MARKERS_ACROSS = 5;
+
+function surroundingsOf({ selection, showsControls }: Picked, points: readonly Point[]): number {
+  const { closest, device, widest } = SURROUNDINGS_METRES;
+  if (!showsControls) return widest;
+  if (selection.type !== 'group') return selection.type === 'device' ? device : closest;
+  // Only as close as it takes for a merged marker's devices to part.
+  const gap = points.reduce(
+    (least, point, at) => Math.min(least, ...points.slice(at + 1).map((other) => distance(point, other))),
+    Infinity,
+  );
+  return clamp(gap * MARKERS_ACROSS, closest, widest);
+}
 
 /** What is picked, with a camera that keeps it in view above its sheet and comes back afterwards. */
 export function useSelection(camera: PlanCamera): Selecting {
@@ -45,17 +58,14 @@ export function useSelection(camera: PlanCamera): Selecting {
       cameFrom.current = null;
       return;
     }
-    const { selection, flies, showsControls } = picked;
+    const { selection, flies } = picked;
     const points = pointsOf(view.getState(), selection);
     if (!points[0]) return;
     cameFrom.current = flies
       ? null
       : { view: cameFrom.current?.view ?? camera.destination(), leftForSheet: covered > 0 };
     if (flies || selection.type === 'group') {
-      camera.fit(
-        frameAround(points, showsControls ? SURROUNDINGS_METRES[selection.type] : POINTED_OUT_METRES),
-        covered,
-      );
+      camera.fit(frameAround(points, surroundingsOf(picked, points)), covered);
     } else {
       camera.reveal(centreOf(frameAround(points)), covered);
     }
