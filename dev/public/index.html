@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* A browser scrolls hidden overflow to reach a sheet that is still rising; clipped overflow stays put. */
+      [style*='overflow: hidden']:has([role='dialog']) {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
