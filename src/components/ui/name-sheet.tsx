@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { cleanName } from '@/domain/records/name';
 
 import { nameError } from '../feedback/messages';
+import { boundTo } from './bound-to';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { TextField } from './text-field';
@@ -29,14 +30,7 @@ function NameForm({ name, onSave, onClose }: NameFormProps): ReactElement {
     <>
       <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
         {(field) => (
-          <TextField
-            label={t('common.name')}
-            value={field.state.value}
-            error={field.state.meta.errors[0]}
-            onChangeText={field.handleChange}
-            onSubmitEditing={submit}
-            selectTextOnFocus
-          />
+          <TextField label={t('common.name')} {...boundTo(field)} onSubmitEditing={submit} selectTextOnFocus />
         )}
       </form.Field>
       <Button label={t('common.save')} onPress={submit} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { nameError } from '@/components/feedback/messages';
+import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -13,7 +14,6 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { cleanName } from '@/domain/records/name';
 
-import { boundTo } from '../parts/bound-to';
 import { StepScreen } from './step-screen';
 
 const IDEAS = ['home', 'holiday', 'flat'] as const;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { nameError } from '@/components/feedback/messages';
+import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
@@ -13,7 +14,6 @@ import { TextField } from '@/components/ui/text-field';
 import type { Shape } from '@/domain/editor/shapes';
 import { cleanName } from '@/domain/records/name';
 
-import { boundTo } from '../parts/bound-to';
 import type { Studio } from '../studio';
 import { sizeOf, unusedName } from '../words';
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Stepper } from '@/components/controls/stepper';
 import { nameError } from '@/components/feedback/messages';
+import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { Notice } from '@/components/ui/notice';
@@ -16,7 +17,6 @@ import { TextField } from '@/components/ui/text-field';
 import { cleanName } from '@/domain/records/name';
 import { useFormat } from '@/lib/format';
 
-import { boundTo } from '../parts/bound-to';
 import type { Studio } from '../studio';
 
 const LEVELS = { min: LIMITS.lowestLevel, max: LIMITS.highestLevel, step: 1 };

@@ -2,12 +2,12 @@ import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import type { Wall } from '@/domain/editor/walls';
 import { distance } from '@/domain/geometry';
 
-import { boundTo } from '../parts/bound-to';
 import { MetresField } from '../parts/metres-field';
 import type { Studio } from '../studio';
 import { faultMessage, lengthText, readLength } from '../words';

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { controlName, joinFacts } from '@/components/controls/words';
 import { kindName, kindOf } from '@/components/devices/kinds';
 import { nameError } from '@/components/feedback/messages';
+import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ScreenScroll } from '@/components/ui/screen';
@@ -47,15 +48,7 @@ export function NameAndKind({ found, onAdd, onBack }: NameAndKindProps): ReactEl
           <HaloDisc {...kindOf({ ...found, kind })} />
         </Headline>
         <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>
-          {(field) => (
-            <TextField
-              label={t('common.name')}
-              value={field.state.value}
-              error={field.state.meta.errors[0]}
-              onChangeText={field.handleChange}
-              selectTextOnFocus
-            />
-          )}
+          {(field) => <TextField label={t('common.name')} {...boundTo(field)} selectTextOnFocus />}
         </form.Field>
         <View className="gap-2">
           <Text variant="overline" className="px-1">
