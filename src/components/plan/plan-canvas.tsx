@@ -59,7 +59,8 @@ export function PlanCanvas({ gesture, shown, fadesAtTop, children, ...content }:
 
   const surface = (
     <View collapsable={false} style={StyleSheet.absoluteFill}>
-      <Canvas style={styles.canvas}>
+      {/* On iOS's default P3 surface Skia converts a paint's colour, but not a shader's. */}
+      <Canvas style={styles.canvas} colorSpace="srgb">
         <Group transform={shift}>
           <Picture picture={picture} />
         </Group>

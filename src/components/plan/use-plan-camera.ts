@@ -53,6 +53,8 @@ export type PlanCamera = {
 const ZOOM = { out: 0.5, in: 8 };
 const FREE_ZOOM = { out: 0.2, closest: 240 };
 const GLIDE_SECONDS = 0.75;
+/** On a phone a shared value reads as before until the UI thread has taken the new one. */
+const HANDOVER_MS = 100;
 
 function limitsOf({ bounds, start = bounds, insets = {}, free }: CameraOptions, size: Size): CameraLimits {
   const stage = stageOf(size, insets);
@@ -134,8 +136,9 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
       canvas = { width, height };
       limits.set(limitsOf(options, canvas));
       if (isUnmoved || hasTurned) {
-        glide = undefined;
-        view.set(fitted(isUnmoved && lastFit ? lastFit.bounds : (options.start ?? options.bounds)));
+        const target = fitted(isUnmoved && lastFit ? lastFit.bounds : (options.start ?? options.bounds));
+        glide = { target, endsAt: Date.now() + HANDOVER_MS };
+        view.set(target);
       }
       size.set(canvas);
     },
