@@ -2,14 +2,14 @@ import { BlendMode, Canvas, Group, Picture, type SkPicture } from '@shopify/reac
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
-import { useDerivedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { letteringWith } from './lettering';
 import { drawBand, record } from './paint/brush';
-import { toPixel } from './paint/stamps';
 import type { Marks } from './read-marks';
 import { SystemLabels } from './system-labels';
+import { usePlacement } from './use-placement';
 import { usePlanFonts } from './use-plan-fonts';
 import { type PlanContent, usePlanPicture } from './use-plan-picture';
 import { useWheelZoom } from './use-wheel-zoom';
@@ -52,21 +52,35 @@ export function PlanCanvas({ gesture, shown, fadesAtTop, children, ...content }:
   const lettering = useMemo(() => letteringWith(fonts), [fonts]);
   const ownMarks = useShownMarks();
   const marks = shown ?? ownMarks;
-  const picture = usePlanPicture(content, lettering, marks);
-  // By whole pixels, so that markers and text stay crisp.
-  const shift = useDerivedValue(() => [{ translateX: toPixel(view.get().x) }, { translateY: toPixel(view.get().y) }]);
+  const { picture, reach } = usePlanPicture(content, lettering, marks);
+  // The editor's grid and handles cover the whole canvas.
+  const canSlide = !content.drafting && !children;
+  const { slideStyle, toPlan, toFrame } = usePlacement(camera, canSlide ? reach : null, fadesAtTop ? FADE_HEIGHT : 0);
   useWheelZoom(frame, gesture ? camera : null);
 
-  const surface = (
-    <View collapsable={false} style={StyleSheet.absoluteFill}>
-      {/* On iOS's default P3 surface Skia converts a paint's colour, but not a shader's. */}
-      <Canvas style={styles.canvas} colorSpace="srgb">
-        <Group transform={shift}>
+  // Skia draws a frame whenever it is given new elements.
+  const layers = useMemo(
+    () => (
+      <>
+        <Group transform={toPlan}>
           <Picture picture={picture} />
         </Group>
-        {fadesAtTop && <Picture picture={fadeAtTop()} />}
-        {children}
-      </Canvas>
+        <Group transform={toFrame}>
+          {fadesAtTop && <Picture picture={fadeAtTop()} />}
+          {children}
+        </Group>
+      </>
+    ),
+    [toPlan, picture, toFrame, fadesAtTop, children],
+  );
+  const surface = (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[styles.canvas, slideStyle]}>
+        {/* On iOS's default P3 surface Skia converts a paint's colour, but not a shader's. */}
+        <Canvas style={styles.canvas} colorSpace="srgb">
+          {layers}
+        </Canvas>
+      </Animated.View>
     </View>
   );
   return (

@@ -1,10 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useState } from 'react';
-import { type SharedValue, useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Bounds } from '@/domain/geometry';
 import { type Frame, frameFor } from '@/domain/plan/frame';
 import { occupanciesOf } from '@/domain/plan/markers';
 import type { PlanScene } from '@/domain/plan/scene';
@@ -52,12 +59,31 @@ function useFrames({ view, size, limits }: PlanCamera): StoreApi<Frame | null> {
   return frames;
 }
 
+/**
+ * Derived, since Reanimated then runs it before the canvas. Set from a reaction, it would come a frame after the camera
+ * that it belongs to. Without a drawing, the last picture stays.
+ */
+function useScaledPicture(drawing: SharedValue<Drawing | null>, { view }: PlanCamera): DerivedValue<SkPicture> {
+  const [blank] = useState(() => record(() => undefined));
+  const last = useSharedValue<{ picture: SkPicture; content?: Drawing; scale?: number }>({ picture: blank });
+  return useDerivedValue(() => {
+    const known = last.get();
+    const content = drawing.get();
+    const { scale } = view.get();
+    if (!content || (content === known.content && scale === known.scale)) return known.picture;
+    const picture = recordAtScale(content, scale);
+    last.set({ picture, content, scale });
+    release(known.picture);
+    return picture;
+  });
+}
+
 /** The live plan. A device's change or a move of the camera reaches it without React, and at rest it does nothing. */
 export function usePlanPicture(
   { camera, scene, drafting = false, onlyKind, chosenId }: PlanContent,
   lettering: Lettering,
   shown: StoreApi<Marks | null>,
-): SharedValue<SkPicture> {
+): { picture: DerivedValue<SkPicture>; reach: DerivedValue<Bounds | null> } {
   const { states } = useHome();
   const colors = PLAN_COLORS[useScheme()];
   const language = useLanguage();
@@ -97,17 +123,6 @@ export function usePlanPicture(
     };
   }, [isFocused, scene, drafting, onlyKind, chosenId, states, colors, language, lettering, frames, drawing, shown]);
 
-  const { view } = camera;
-  const scale = useDerivedValue(() => view.get().scale);
-  const picture = useSharedValue(useState(() => record(() => undefined))[0]);
-  useAnimatedReaction(
-    () => ({ content: drawing.get(), at: scale.get() }),
-    ({ content, at }) => {
-      if (!content) return;
-      const previous = picture.get();
-      picture.set(recordAtScale(content, at));
-      release(previous);
-    },
-  );
-  return picture;
+  const reach = useDerivedValue(() => drawing.get()?.reach ?? null);
+  return { picture: useScaledPicture(drawing, camera), reach };
 }

@@ -9,6 +9,7 @@ import {
   VertexMode,
 } from '@shopify/react-native-skia';
 
+import { add } from '@/domain/geometry';
 import { bandAlong, type Line, skirtAround } from '@/domain/plan/band';
 import type { Ring } from '@/domain/plan/scene';
 
@@ -81,10 +82,12 @@ export function drawBand(canvas: SkCanvas, lines: readonly Line[], { color, widt
   });
 }
 
-/** A filled ring that fades to nothing over `reach` outside it. */
-export function drawShadow(canvas: SkCanvas, ring: Ring, color: string, reach: number): void {
-  fillRings(canvas, [ring], color);
-  withPaint(fadeOut(color, 0), (paint) => drawStrip(canvas, skirtAround(ring, reach), [0, 1], paint));
+/** Fades to nothing over `spread` outside the walls, and leans by `drift`. */
+export type Shadow = { spread: number; drift: Point };
+
+export function drawShadow(canvas: SkCanvas, walls: Ring, color: string, { spread, drift }: Shadow): void {
+  const skirt = skirtAround(walls, spread).map((point, at) => (at % 2 === 0 ? point : add(point, drift)));
+  withPaint(fadeOut(color, 0), (paint) => drawStrip(canvas, skirt, [0, 1], paint));
 }
 
 export function around(rings: readonly Ring[]): Line[] {

@@ -73,7 +73,11 @@ export function drawLight(canvas: SkCanvas, lightings: readonly Lighting[]): voi
   }
 }
 
+export function sprayRadius(scale: number): number {
+  return clamp(SPRAY_METRES * scale, ...SPRAY_POINTS) / scale;
+}
+
 export function drawSpray(canvas: SkCanvas, origin: Point, { colors, scale }: Sheet): void {
-  const unit = clamp(SPRAY_METRES * scale, ...SPRAY_POINTS) / scale;
+  const unit = sprayRadius(scale);
   drawDisc(canvas, { pattern: 'spray', colors: [colors.tintIrrigation], origin, unit }, scale);
 }

@@ -2,17 +2,20 @@ import type { Feature, Point, Zone } from '@domaplan/records';
 import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
-import { add, distance, edgesOf, pointAlong } from '@/domain/geometry';
+import { distance, edgesOf, pointAlong } from '@/domain/geometry';
 import { clamp } from '@/domain/plan/camera';
 import { buildingsOf, type PlanScene, type Ring } from '@/domain/plan/scene';
 import { withAlpha } from '@/lib/theme/palette';
 import type { PlanColors } from '@/lib/theme/plan-colors';
 
-import { around, type BandStyle, drawBand, drawShadow, fillRings, ink, withPaint } from './brush';
+import { around, type BandStyle, drawBand, drawShadow, fillRings, ink, type Shadow, withPaint } from './brush';
 import { type Texture, textureShader } from './textures';
 
 /** Everything here is drawn in metres, for a plan that shows at about `scale` points a metre. */
 export type Sheet = { scene: PlanScene; colors: PlanColors; scale: number; drafting: boolean };
+
+/** In units of the disc's texture. */
+export const DISC_REACH = 1.25;
 
 const GRID_STEP = 0.5;
 const CLOSEST_DOTS = 11;
@@ -26,7 +29,7 @@ function line(color: string, metres: number, [least, most]: [number, number], sc
 
 /** Draws a texture that ends by itself, a little over one unit from its origin. */
 export function drawDisc(canvas: SkCanvas, texture: Texture & { unit: number }, scale: number): void {
-  const reach = texture.unit * 1.25;
+  const reach = texture.unit * DISC_REACH;
   const box = { x: texture.origin.x - reach, y: texture.origin.y - reach, width: 2 * reach, height: 2 * reach };
   withPaint(textureShader(texture, scale), (paint) => canvas.drawRect(box, paint));
 }
@@ -90,14 +93,17 @@ export function drawGarden(canvas: SkCanvas, sheet: Sheet): void {
   }
 }
 
+export function shadowAt(scale: number): Shadow {
+  const spread = clamp(0.9 * scale, 9, 26) / scale;
+  return { spread, drift: { x: spread / 9, y: spread / 5 } };
+}
+
 export function drawFloors(canvas: SkCanvas, { scene, colors, scale }: Sheet): void {
   fillRings(canvas, scene.roofs, colors.roof);
   drawBand(canvas, around(scene.roofs), line(colors.roofEdge, 0.08, [1, 3], scale));
 
-  const spread = clamp(0.9 * scale, 9, 26) / scale;
   const buildings = buildingsOf(scene);
-  const awayFromLight = (corner: Point): Point => add(corner, { x: spread / 9, y: spread / 5 });
-  for (const walls of buildings) drawShadow(canvas, walls.map(awayFromLight), colors.shadow, spread);
+  for (const walls of buildings) drawShadow(canvas, walls, colors.shadow, shadowAt(scale));
 
   const hasRoomsInside = scene.rooms.some(({ polygon }) => !buildings.includes(polygon));
   fillRings(canvas, [scene.outline], hasRoomsInside ? colors.slab : colors.room);

@@ -1,17 +1,20 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Bounds } from '@/domain/geometry';
+
 import type { Lettering } from '../lettering';
 import type { Effects } from '../read-effects';
 import type { Marks } from '../read-marks';
 import { record } from './brush';
 import { drawLight, drawSpray } from './effects';
 import { drawChosenArea, drawFloors, drawGarden, drawWalls, type Sheet } from './grounds';
+import { reachFinder } from './reach';
 import { release } from './release';
 import { drawStamps, type Stamps, stampsOf } from './stamps';
 
 /** All that the UI thread needs to draw the plan at any scale near the one it was painted for. */
-export type Drawing = { world: SkPicture; stamps: Stamps };
+export type Drawing = { world: SkPicture; stamps: Stamps; reach: Bounds };
 
 type Painter = {
   /** Null when it would be the same as the last one. */
@@ -39,7 +42,8 @@ function createLayer(): Layer {
 export function createPainter(subject: Omit<Sheet, 'scale'>, lettering: Lettering, chosenId?: string): Painter {
   const layers = { garden: createLayer(), floors: createLayer(), walls: createLayer(), world: createLayer() };
   const chosenArea = [...subject.scene.rooms, ...subject.scene.zones].find(({ id }) => id === chosenId);
-  let last: (Drawing & { marks: Marks }) | undefined;
+  const reachOf = reachFinder(subject.scene);
+  let last: { world: SkPicture; stamps: Stamps; marks: Marks } | undefined;
 
   function drawWorld(canvas: SkCanvas, sheet: Sheet, effects: readonly Effects[]): void {
     const still = (layer: Layer, draw: typeof drawGarden): void =>
@@ -64,7 +68,7 @@ export function createPainter(subject: Omit<Sheet, 'scale'>, lettering: Letterin
       if (last?.world === world && last.marks === marks) return null;
       const stamps = last?.marks === marks ? last.stamps : stampsOf(marks, chosenId, lettering, subject.colors);
       last = { world, stamps, marks };
-      return { world, stamps };
+      return { world, stamps, reach: reachOf(scale, effects, marks) };
     },
     dispose: () => Object.values(layers).forEach((layer) => layer.dispose()),
   };

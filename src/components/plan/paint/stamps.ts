@@ -23,13 +23,13 @@ export type Stamps = {
 };
 
 const PIXEL_RATIO = PixelRatio.get();
-const SPRITE_SIZE = SPRITE_PIXELS / PIXEL_RATIO;
+export const SPRITE_SIZE = SPRITE_PIXELS / PIXEL_RATIO;
 const WHOLE_SPRITE = { x: 0, y: 0, width: SPRITE_PIXELS, height: SPRITE_PIXELS };
 /** Half the height of Inter's capitals, in ems. */
 const TO_BASELINE = 0.364;
 const TAG_EDGE = 0.7;
 
-export function toPixel(points: number): number {
+function toPixel(points: number): number {
   'worklet';
   return Math.round(points * PIXEL_RATIO) / PIXEL_RATIO;
 }
