@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 
+import { type Camera, panCamera, zoomCamera } from '@/domain/plan/camera';
+
 import type { PlanCamera } from './use-plan-camera';
 
 /** A finger that has moved this far is no longer tapping. */
@@ -11,10 +13,22 @@ export const TAP_SLOP = 8;
 const RESTED_MS = 100;
 
 function cameraGesture(
-  { panBy, zoomBy, fling, stop, focalOffset }: PlanCamera,
+  { view, limits, panBy, fling, stop, focalOffset }: PlanCamera,
   panFingers: number,
 ): SimultaneousGesture {
   const movedAloneAt = makeMutable(0);
+  const heading = makeMutable<Camera | null>(null);
+  // Two fingers move the camera through both gestures. Gathered until the frame, the plan is recorded once for them.
+  const headFor = (camera: Camera): void => {
+    'worklet';
+    if (!heading.get()) {
+      requestAnimationFrame(() => {
+        view.set(heading.get() ?? camera);
+        heading.set(null);
+      });
+    }
+    heading.set(camera);
+  };
   const pan = Gesture.Pan()
     .minPointers(panFingers)
     .minDistance(TAP_SLOP)
@@ -22,14 +36,16 @@ function cameraGesture(
     .onBegin(() => stop())
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       movedAloneAt.set(numberOfPointers === 1 ? Date.now() : 0);
-      panBy(changeX, changeY);
+      if (numberOfPointers === 1 && !heading.get()) panBy(changeX, changeY);
+      else headFor(panCamera(heading.get() ?? view.get(), { x: changeX, y: changeY }, limits.get()));
     })
     .onEnd(({ velocityX, velocityY }) => {
       if (Date.now() - movedAloneAt.get() < RESTED_MS) fling(velocityX, velocityY);
     });
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const offset = focalOffset.get();
-    zoomBy(scaleChange, { x: focalX - offset.x, y: focalY - offset.y });
+    const focal = { x: focalX - offset.x, y: focalY - offset.y };
+    headFor(zoomCamera(heading.get() ?? view.get(), scaleChange, focal, limits.get()));
   });
   return Gesture.Simultaneous(pan, pinch);
 }

@@ -41,10 +41,12 @@ export function usePlacement(
     if (frame.width > 0) last.set(placeCanvas(last.get(), camera, reach?.get() ?? BOUNDLESS, frame, fade * PIXELS));
     return last.get();
   });
-  // The canvas hears of this alone, which a slide leaves as it is.
+  // Taken apart, so that a slide does not wake the canvas, nor a drawing the view.
+  const across = useDerivedValue(() => placement.get().slide.x / PIXELS);
+  const down = useDerivedValue(() => placement.get().slide.y / PIXELS);
   const drawn = useDerivedValue(() => placement.get().drawn);
   return {
-    slideStyle: useAnimatedStyle(() => ({ transform: translation(placement.get().slide, { x: 0, y: 0 }) })),
+    slideStyle: useAnimatedStyle(() => ({ transform: [{ translateX: across.get() }, { translateY: down.get() }] })),
     toPlan: useDerivedValue(() => translation(drawn.get().camera, drawn.get().at)),
     toFrame: useDerivedValue(() => translation({ x: 0, y: 0 }, drawn.get().at)),
   };

@@ -4,12 +4,13 @@ import { watchChanges } from './watch-changes';
 
 function watching(isVisible: boolean) {
   jest.useFakeTimers();
+  Object.assign(globalThis, { requestAnimationFrame: (frame: () => void) => setTimeout(frame, 16) });
   const { emit, subscribe } = createEmitter<string>();
   const show = jest.fn(() => isVisible);
   watchChanges({ subscribeAll: subscribe }, show);
   for (const id of ['a', 'b', 'c', 'b']) {
     emit(id);
-    jest.advanceTimersByTime(5);
+    jest.advanceTimersByTime(20);
   }
   return show.mock;
 }

@@ -1,7 +1,8 @@
 import type { Unsubscribe } from '@/lib/emitter';
 import type { DeviceStates } from '@/stores/devices/device-states';
 
-const HOLD_MS = 100;
+/** A tenth of a second. In frames, so that a phone which is slow to draw is not kept drawing. */
+const HOLD_FRAMES = 6;
 
 /**
  * Shows a change at once, and holds those that follow it closely, so that a scenario or a hub that comes back costs two
@@ -12,20 +13,24 @@ export function watchChanges(
   show: (changedIds: readonly string[]) => boolean,
 ): Unsubscribe {
   const held = new Set<string>();
-  let hold: ReturnType<typeof setTimeout> | undefined;
+  let request: number | undefined;
 
-  function letGo(): void {
-    const changedIds = [...held];
-    held.clear();
-    hold = changedIds.length > 0 && show(changedIds) ? setTimeout(letGo, HOLD_MS) : undefined;
+  function showAfter(frames: number): void {
+    request = requestAnimationFrame(() => {
+      if (frames > 1) return showAfter(frames - 1);
+      const changedIds = [...held];
+      held.clear();
+      request = undefined;
+      if (changedIds.length > 0 && show(changedIds)) showAfter(HOLD_FRAMES);
+    });
   }
 
   const stop = states.subscribeAll((deviceId) => {
     held.add(deviceId);
-    hold ??= setTimeout(letGo);
+    if (request === undefined) showAfter(1);
   });
   return () => {
     stop();
-    clearTimeout(hold);
+    if (request !== undefined) cancelAnimationFrame(request);
   };
 }
