@@ -19,7 +19,7 @@ function cameraGesture(
   const movedAloneAt = makeMutable(0);
   const heading = makeMutable<Camera | null>(null);
   // Two fingers move the camera through both gestures. Gathered until the frame, the plan is recorded once for them.
-  const headFor = (camera: Camera): void => {
+  function headFor(camera: Camera): void {
     'worklet';
     if (!heading.get()) {
       requestAnimationFrame(() => {
@@ -28,7 +28,7 @@ function cameraGesture(
       });
     }
     heading.set(camera);
-  };
+  }
   const pan = Gesture.Pan()
     .minPointers(panFingers)
     .minDistance(TAP_SLOP)
