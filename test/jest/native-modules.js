@@ -5,3 +5,5 @@ jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, d
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({ play() {} }) }));
 // Without Nitro, MMKV uses its own in-memory test store.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+// jest-expo's stand-in for the native module lacks Android's touch feedback.
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
