@@ -8,6 +8,7 @@ import { useDescribed } from '@/components/devices/use-described';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { areaOf } from '@/domain/records/home-view';
 import { useHomeView } from '@/stores/hooks';
 
@@ -19,6 +20,7 @@ export function AlarmBanner({ plan, top = 0 }: { plan: PlanBrowser; top?: number
   const [first, ...others] = plan.alarmed;
   const described = useDescribed(first?.id ?? '');
   const areaName = useHomeView((view) => first && areaOf(view, first)?.name);
+  useAnnouncement(joinFacts([described?.summary, areaName]));
   if (!described) return null;
 
   const { device, summary, icon } = described;
