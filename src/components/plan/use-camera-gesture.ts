@@ -13,7 +13,7 @@ export const TAP_SLOP = 8;
 const RESTED_MS = 100;
 
 function cameraGesture(
-  { view, limits, panBy, fling, stop, focalOffset }: PlanCamera,
+  { view, limits, panBy, fling, stop, focalOffset, isPinching }: PlanCamera,
   panFingers: number,
 ): SimultaneousGesture {
   const movedAloneAt = makeMutable(0);
@@ -42,11 +42,14 @@ function cameraGesture(
     .onEnd(({ velocityX, velocityY }) => {
       if (Date.now() - movedAloneAt.get() < RESTED_MS) fling(velocityX, velocityY);
     });
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const offset = focalOffset.get();
-    const focal = { x: focalX - offset.x, y: focalY - offset.y };
-    headFor(zoomCamera(heading.get() ?? view.get(), scaleChange, focal, limits.get()));
-  });
+  const pinch = Gesture.Pinch()
+    .onStart(() => isPinching.set(true))
+    .onFinalize(() => isPinching.set(false))
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const offset = focalOffset.get();
+      const focal = { x: focalX - offset.x, y: focalY - offset.y };
+      headFor(zoomCamera(heading.get() ?? view.get(), scaleChange, focal, limits.get()));
+    });
   return Gesture.Simultaneous(pan, pinch);
 }
 

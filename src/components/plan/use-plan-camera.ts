@@ -48,6 +48,7 @@ export type PlanCamera = {
   limits: SharedValue<CameraLimits>;
   /** What the platform adds to a pinch's focal point. */
   focalOffset: SharedValue<Point>;
+  isPinching: SharedValue<boolean>;
 };
 
 const ZOOM = { out: 0.5, in: 8 };
@@ -102,6 +103,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
     glideTo,
     destination,
     focalOffset: makeMutable({ x: 0, y: 0 }),
+    isPinching: makeMutable(false),
     panBy: (x, y) => {
       'worklet';
       view.set(panCamera(view.get(), { x, y }, limits.get()));

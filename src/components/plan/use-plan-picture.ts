@@ -42,15 +42,15 @@ export type PlanContent = {
 };
 
 /** Tells the JavaScript thread of each new frame, and of no other move of the camera. */
-function useFrames({ view, size, limits }: PlanCamera): StoreApi<Frame | null> {
+function useFrames({ view, size, limits, isPinching }: PlanCamera): StoreApi<Frame | null> {
   const [frames] = useState(() => createStore<Frame | null>(() => null));
   const announce = useCallback((frame: Frame) => frames.setState(frame, true), [frames]);
   const current = useSharedValue<Frame | null>(null);
   useAnimatedReaction(
-    () => ({ camera: view.get(), canvas: size.get() }),
-    ({ camera, canvas }) => {
+    () => ({ camera: view.get(), canvas: size.get(), passing: isPinching.get() }),
+    ({ camera, canvas, passing }) => {
       const known = current.get();
-      const frame = frameFor(camera, canvas, limits.get().fitScale, known);
+      const frame = frameFor(camera, canvas, limits.get().fitScale, known, passing);
       if (frame === known || canvas.width === 0) return;
       current.set(frame);
       scheduleOnRN(announce, frame);

@@ -44,8 +44,8 @@ test('only a point that a sheet would cover moves the view', () => {
 });
 
 test('a short pan or pinch keeps its layout, and a long one gets another', () => {
-  const frame = frameFor(fit, SCREEN, 10, null);
-  expect(frameFor({ ...fit, x: fit.x + 200, scale: 10.2 }, SCREEN, 10, frame)).toBe(frame);
-  expect(frameFor({ ...fit, x: fit.x + 600 }, SCREEN, 10, frame)).not.toBe(frame);
-  expect(frameFor({ ...fit, scale: 12 }, SCREEN, 10, frame)).not.toBe(frame);
+  const frame = frameFor(fit, SCREEN, 10, null, false);
+  expect(frameFor({ ...fit, x: fit.x + 200, scale: 10.2 }, SCREEN, 10, frame, false)).toBe(frame);
+  expect(frameFor({ ...fit, x: fit.x + 600 }, SCREEN, 10, frame, false)).not.toBe(frame);
+  expect(frameFor({ ...fit, scale: 12 }, SCREEN, 10, frame, false)).not.toBe(frame);
 });
