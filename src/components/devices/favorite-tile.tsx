@@ -66,7 +66,7 @@ export function FavoriteTile({ favorite, onOpen, onMove, isDragging }: FavoriteT
           className="h-14 flex-row items-center gap-2 pr-3.5 pl-2"
         >
           <GlyphDisc description={described} size={38} busy={look === 'pending'} />
-          <View className="max-w-[190px] min-w-[72px]">
+          <View className="max-w-[230px] min-w-[72px]">
             <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-bold">
               {device.name}
             </Text>
