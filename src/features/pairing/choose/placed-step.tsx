@@ -61,7 +61,7 @@ export function PlacedStep({ deviceIds }: StepProps<'placed'>): ReactElement {
           {inTray > 0 && (
             <Button
               label={t('pairing.placed.placeRest', { count: inTray })}
-              onPress={() => navigation.replace('Editor')}
+              onPress={() => navigation.replace('Editor', { tool: 'device' })}
             />
           )}
           <Button tone={inTray > 0 ? 'sunken' : 'accent'} label={t('pairing.placed.show')} onPress={showPlan} />
