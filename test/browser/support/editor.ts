@@ -35,7 +35,7 @@ export async function fingersOnPlan(page, fitted, insets = EDITOR_INSETS) {
     tap: async (...points) => {
       for (const point of points) await touch.tap(at(...point));
     },
-    drag: (from, to) => touch.drag(at(...from), at(...to), { steps: 4, restMs: 0 }),
+    drag: (from, to) => touch.drag(at(...from), at(...to), { steps: 4 }),
   };
 }
 

@@ -1,3 +1,6 @@
+/** A release sooner than this after the last move starts a fling, and Chromium then suppresses the next tap's click. */
+const FLING_GUARD_MS = 150;
+
 const between = (from, to, share) => ({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share });
 
 export async function centreOf(locator) {
@@ -11,8 +14,8 @@ export async function fingers(page) {
   const send = (type, points = []) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
 
-  /** `holdMs` waits before moving; `restMs` waits before lifting, so that nothing is flung. */
-  async function slide(paths, { holdMs = 0, restMs = 150, steps = 12 } = {}) {
+  /** `holdMs` is the delay before the first move, and `restMs` the delay before the release. */
+  async function slide(paths, { holdMs = 0, restMs = FLING_GUARD_MS, steps = 12 } = {}) {
     await send(
       'touchStart',
       paths.map(([from]) => from),
