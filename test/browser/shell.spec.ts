@@ -48,6 +48,29 @@ test('the demo on a fresh install writes nothing, and leads back to Welcome', as
   expect(await everything()).toEqual(before);
 });
 
+test('language and appearance changed in the demo are discarded on exit', async ({ page }) => {
+  await launchWith(page, { devices: [] }, '/settings');
+  const initialStorage = await storage(page);
+  await button(page, 'Try demo').tap();
+  await expect(text(page, 'Nothing here is saved')).toBeVisible();
+  await tab(page, 'Settings').tap();
+  await choose(page, /^Language/, 'Deutsch');
+  await choose(page, /^Darstellung/, 'Dunkel');
+  await expect(control(page, 'heading', 'Optionen')).toHaveCSS('color', 'rgb(250, 250, 250)');
+
+  await button(page, 'Demo beenden').tap();
+  await tab(page, 'Settings').tap();
+  await expect(control(page, 'heading', 'Settings')).toHaveCSS('color', 'rgb(27, 27, 27)');
+  expect(await storage(page)).toEqual(initialStorage);
+});
+
+test('the language chosen on Welcome persists after a restart', async ({ page }) => {
+  await launch(page);
+  await choose(page, /^Language/, 'Italiano');
+  await launch(page);
+  await expect(button(page, 'Prova la demo')).toBeVisible();
+});
+
 test('acceptance 11: German and dark apply at once, everywhere, and after a restart', async ({ page }) => {
   await launchWith(page, { devices: ['sofa-lamp'] }, '/devices');
   await tab(page, 'Settings').tap();

@@ -5,12 +5,12 @@ import type { Preferences } from '@/stores/preferences';
 
 import { applyOrExplain } from '../feedback/use-edit';
 
-/** Language and appearance are the owner's, whichever home is showing. */
+/** Writes to the active home, so a preference set in the demo is discarded with the demo. */
 export function useSetPreference(): <Name extends keyof Preferences>(name: Name, value: Preferences[Name]) => void {
   const { homes, services } = useSession();
   return (name, value) => {
     const { owner, demo } = homes.state.getState();
-    applyOrExplain(owner.records, [{ type: 'setting', id: name, fields: { value } }]);
+    applyOrExplain((demo ?? owner).records, [{ type: 'setting', id: name, fields: { value } }]);
     if (demo && isLanguage(value)) translateDemoHome(demo, services.demo, value);
   };
 }
