@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Fault } from '@/domain/editor/state';
 
 import { faultMessage } from '../words';
@@ -11,6 +12,8 @@ type HintProps = { hint: string; fault?: Fault | null };
 
 /** What to do next, or what is wrong. */
 export function Hint({ hint, fault }: HintProps): ReactElement {
+  const error = fault ? faultMessage(fault) : undefined;
+  useAnnouncement(error);
   return (
     <Text
       variant="caption"
@@ -18,7 +21,7 @@ export function Hint({ hint, fault }: HintProps): ReactElement {
       aria-live="polite"
       className={fault ? 'font-semibold text-danger' : undefined}
     >
-      {fault ? faultMessage(fault) : hint}
+      {error ?? hint}
     </Text>
   );
 }

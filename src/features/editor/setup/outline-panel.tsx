@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { RoundButton } from '@/components/ui/round-button';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Shape } from '@/domain/editor/shapes';
 import { type Extent, extentOf, formOf, resized, startingOutline, turned } from '@/domain/editor/starting-shapes';
 
@@ -45,6 +46,8 @@ export function OutlinePanel({ studio, board, outline, onReshaped, onDone }: Out
   const error = Object.values(texts ?? {})
     .map((text) => readLength(text, SHORTEST_SIDE).error)
     .find(Boolean);
+  const visibleError = showsErrors ? error : undefined;
+  useAnnouncement(visibleError);
 
   function reshape(next: Point[]): readonly Point[] {
     studio.pickTool('reshape', { kind, id });
@@ -105,9 +108,9 @@ export function OutlinePanel({ studio, board, outline, onReshaped, onDone }: Out
               )}
             </View>
             <View className="min-h-9 justify-center px-1">
-              {showsErrors && error ? (
+              {visibleError ? (
                 <Text role="alert" variant="caption" className="text-danger">
-                  {error}
+                  {visibleError}
                 </Text>
               ) : (
                 hint

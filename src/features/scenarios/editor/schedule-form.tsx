@@ -1,4 +1,4 @@
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { timeOf } from '@/domain/energy/calendar';
 import { type TimeTrigger, WEEKDAYS } from '@/domain/scenarios/trigger';
 import { useHomeView } from '@/stores/hooks';
@@ -61,6 +62,7 @@ export function ScheduleForm({ trigger = USUAL, onDone }: ScheduleFormProps): Re
     useHomeView((view) => view.property?.timeZone ?? 'UTC'),
   );
   const form = useForm({ defaultValues: trigger, onSubmit: ({ value }) => onDone(value) });
+  useAnnouncement(useStore(form.store, ({ fieldMeta }) => fieldMeta.weekdays?.errors[0]));
   return (
     <>
       <form.Field name="time">
