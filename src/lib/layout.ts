@@ -6,10 +6,16 @@ export const RAIL_WIDTH = 232;
 export const TAB_BAR_HEIGHT = 66;
 
 const WIDE_FROM = 900;
+const TWO_COLUMNS_MIN_WIDTH = 1000;
 
 /** Whether the window has room for the rail, and for controls beside the plan. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** Whether two phone-width columns fit beside the rail. */
+export function useHasTwoColumns(): boolean {
+  return useWindowDimensions().width >= TWO_COLUMNS_MIN_WIDTH;
 }
 
 /** How many cards of at least this width fit between the gutters. */

@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorRole } from '@/lib/theme/palette';
 
-import { IconTile } from './icon-tile';
+import { Illustration, type IllustrationName } from '../illustrations/illustration';
+import { HaloDisc } from './disc';
 import { Text } from './text';
 
-type EmptyStateProps = {
-  icon: string;
-  tint?: ColorRole;
+const LARGE_ILLUSTRATION_MIN_SIDE = 700;
+
+/** An illustration for a screen that has no content yet, and an icon for an error or an empty result. */
+type Graphic = { illustration: IllustrationName } | { icon: string; tint?: ColorRole };
+
+type EmptyStateProps = Graphic & {
   title: string;
   message?: string;
   /** The buttons for what to do next. */
@@ -16,11 +20,17 @@ type EmptyStateProps = {
 };
 
 /** For empty, locked and error states alike. */
-export function EmptyState({ icon, tint, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ title, message, children, ...graphic }: EmptyStateProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isLarge = Math.min(width, height) >= LARGE_ILLUSTRATION_MIN_SIDE;
   return (
-    <View className="w-full max-w-[400px] items-center gap-2 self-center px-6 py-12">
-      <IconTile icon={icon} tint={tint} iconSize={40} className="mb-3 size-20 rounded-full" />
-      <Text role="heading" variant="heading" className="text-center text-[18px] leading-[24px]">
+    <View className="w-full max-w-[420px] items-center gap-2 self-center px-6 py-12">
+      {'illustration' in graphic ? (
+        <Illustration name={graphic.illustration} className={isLarge ? 'mt-8 h-60' : undefined} />
+      ) : (
+        <HaloDisc icon={graphic.icon} tint={graphic.tint ?? 'accent'} />
+      )}
+      <Text role="heading" variant="title" className="mt-3 text-center text-[20px] leading-[26px]">
         {title}
       </Text>
       {message !== undefined && <Text className="text-center text-quiet-on-sky">{message}</Text>}

@@ -45,12 +45,7 @@ export function CamerasScreen(): ReactElement {
     >
       <ScreenScroll className={isGrid ? 'max-w-[1100px]' : 'max-w-[800px]'}>
         {cameras.length === 0 ? (
-          <EmptyState
-            icon={mdiCctv}
-            tint="tintCamera"
-            title={t('cameras.empty.title')}
-            message={t('cameras.empty.message')}
-          >
+          <EmptyState illustration="cameras" title={t('cameras.empty.title')} message={t('cameras.empty.message')}>
             <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
           </EmptyState>
         ) : (

@@ -62,10 +62,10 @@ export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDet
       subtitle={<DeviceWhereabouts device={device} />}
       actions={<StarButton device={device} tone="raised" />}
     >
-      <ScreenScroll key={deviceId} className={hasTwoColumns ? 'max-w-[1040px] flex-row items-start gap-4' : 'gap-3'}>
+      <ScreenScroll key={deviceId} className={hasTwoColumns ? 'max-w-[1200px] flex-row items-start gap-4' : 'gap-3'}>
         <View className={column}>
           <DetailLead {...described} />
-          {hasTwoColumns && <PlaceCard device={device} />}
+          {hasTwoColumns && <PlaceCard device={device} isTall />}
         </View>
         <View className={column}>
           <StatusAndControls {...described} />

@@ -1,5 +1,5 @@
 import type { Device } from '@domaplan/records';
-import { mdiClose, mdiLightbulbGroupOutline, mdiMagnify, mdiPlus } from '@mdi/js';
+import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -66,7 +66,7 @@ export function DevicesScreen(): ReactElement {
       <Button tone="raised" label={t('devices.list.showAll')} onPress={() => setFilter(NO_FILTER)} />
     </EmptyState>
   ) : (
-    <EmptyState icon={mdiLightbulbGroupOutline} title={t('devices.empty.title')} message={t('devices.empty.message')}>
+    <EmptyState illustration="devices" title={t('devices.empty.title')} message={t('devices.empty.message')}>
       <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
     </EmptyState>
   );

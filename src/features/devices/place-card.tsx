@@ -9,7 +9,9 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/rows';
 import { showTab, useAppNavigation } from '@/lib/navigation';
 
-export const PlaceCard = memo(function PlaceCard({ device }: { device: Device }): ReactElement {
+type PlaceCardProps = { device: Device; isTall?: boolean };
+
+export const PlaceCard = memo(function PlaceCard({ device, isTall }: PlaceCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deviceId = device.id;
@@ -17,7 +19,7 @@ export const PlaceCard = memo(function PlaceCard({ device }: { device: Device })
     <Card className="overflow-hidden p-0">
       {device.position ? (
         <>
-          <View className="h-44">
+          <View className={isTall ? 'h-64' : 'h-44'}>
             <PlanPreview focusDeviceId={deviceId} />
           </View>
           <Row

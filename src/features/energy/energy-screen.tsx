@@ -1,5 +1,5 @@
 import type { Device } from '@domaplan/records';
-import { mdiLightningBoltOutline, mdiPlus, mdiSwapHorizontal } from '@mdi/js';
+import { mdiPlus, mdiSwapHorizontal } from '@mdi/js';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,12 +75,7 @@ export function EnergyScreen({ route, navigation }: BottomTabScreenProps<TabRout
         <Readings monitor={monitor} />
       ) : (
         <ScreenScroll>
-          <EmptyState
-            icon={mdiLightningBoltOutline}
-            tint="tintEnergy"
-            title={t('energy.empty.title')}
-            message={t('energy.empty.message')}
-          >
+          <EmptyState illustration="energy" title={t('energy.empty.title')} message={t('energy.empty.message')}>
             <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
           </EmptyState>
         </ScreenScroll>

@@ -1,34 +1,41 @@
-import { mdiHubOutline, mdiPlus } from '@mdi/js';
+import { mdiPlus } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Illustration } from '@/components/illustrations/illustration';
 import { Button } from '@/components/ui/button';
+import { Column, Columns } from '@/components/ui/columns';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { useHomeView } from '@/stores/hooks';
+import { useHasTwoColumns } from '@/lib/layout';
+import type { DriverDefinition } from '@/services/device-driver';
+import { useHome, useHomeView } from '@/stores/hooks';
 
 import { PairingFlow } from './flow/pairing-flow';
-import { repairStep, type Step } from './flow/steps';
+import { integrationStep, repairStep, type Step } from './flow/steps';
 import { usePermitted } from './flow/use-permitted';
 import { HubActions } from './hubs/hub-actions';
 import { HubCard } from './hubs/hub-card';
-import { HaloDisc } from './parts/disc';
+import { DriverRows } from './parts/driver-rows';
 import { Headline } from './parts/headline';
+import { PrivacyNote } from './parts/privacy-note';
 import { type Hub, useHubs } from './parts/use-hubs';
 
 export function ConnectionsScreen(): ReactElement {
   const { t } = useTranslation();
+  const hasTwoColumns = useHasTwoColumns();
   const hubs = useHubs();
+  const unusedDrivers = useHome().drivers.filter((driver) => hubs.every(({ definition }) => definition !== driver));
   const permitted = usePermitted();
   const [selected, setSelected] = useState<Hub>();
   const [step, setStep] = useState<Step>();
-  const linked = hubs.reduce((sum, { deviceCount }) => sum + deviceCount, 0);
+  const linked = hubs.reduce((sum, { devices }) => sum + devices.length, 0);
   const waiting = useHomeView((view) => view.devices.length) - linked;
   const closeSheet = (): void => setSelected(undefined);
 
-  function start({ definition }: Hub, first: Step): void {
+  function start(definition: DriverDefinition, first: Step): void {
     closeSheet();
     void permitted(definition.integration, first).then(setStep);
   }
@@ -40,26 +47,37 @@ export function ConnectionsScreen(): ReactElement {
         <Button icon={mdiPlus} label={t('pairing.connections.add')} onPress={() => setStep({ name: 'integration' })} />
       }
     >
-      <ScreenScroll className={hubs.length > 0 ? 'gap-3' : 'pt-12'}>
-        {hubs.length === 0 && (
-          <Headline title={t('pairing.connections.empty')} message={t('pairing.connections.emptyMessage')}>
-            <HaloDisc icon={mdiHubOutline} tint="accent" />
-          </Headline>
-        )}
-        {waiting > 0 && <Notice level="warning" message={t('pairing.connections.waiting', { count: waiting })} />}
-        {hubs.map((hub) => (
-          <HubCard
-            key={hub.connection.id}
-            hub={hub}
-            onPress={() => setSelected(hub)}
-            onRepair={() => start(hub, repairStep(hub.definition, hub.connection))}
-          />
-        ))}
-        {hubs.length > 0 && (
-          <Text variant="caption" className="px-1">
-            {t('pairing.signIn.private')}
-          </Text>
-        )}
+      <ScreenScroll className={hasTwoColumns && unusedDrivers.length > 0 ? 'max-w-[1040px]' : undefined}>
+        <Columns>
+          <Column>
+            {hubs.length === 0 && (
+              <Headline title={t('pairing.connections.empty')} message={t('pairing.connections.emptyMessage')}>
+                <Illustration name="hub" />
+              </Headline>
+            )}
+            <View className="gap-3">
+              {waiting > 0 && <Notice level="warning" message={t('pairing.connections.waiting', { count: waiting })} />}
+              {hubs.map((hub) => (
+                <HubCard
+                  key={hub.connection.id}
+                  hub={hub}
+                  onPress={() => setSelected(hub)}
+                  onRepair={() => start(hub.definition, repairStep(hub.definition, hub.connection))}
+                />
+              ))}
+              <PrivacyNote />
+            </View>
+          </Column>
+          {unusedDrivers.length > 0 && (
+            <Column>
+              <DriverRows
+                title={t('pairing.connections.available')}
+                definitions={unusedDrivers}
+                onSelect={(driver) => start(driver, integrationStep([driver], driver.integration))}
+              />
+            </Column>
+          )}
+        </Columns>
       </ScreenScroll>
     </Screen>
   );
@@ -68,7 +86,9 @@ export function ConnectionsScreen(): ReactElement {
     <>
       {step ? <PairingFlow goal={{ type: 'connect' }} first={step} onExit={() => setStep(undefined)} /> : list}
       <Sheet visible={selected !== undefined} title={selected?.connection.name ?? ''} onClose={closeSheet}>
-        {selected && <HubActions hub={selected} onStep={(first) => start(selected, first)} onClose={closeSheet} />}
+        {selected && (
+          <HubActions hub={selected} onStep={(first) => start(selected.definition, first)} onClose={closeSheet} />
+        )}
       </Sheet>
     </>
   );

@@ -1,11 +1,5 @@
 import { type BackupEntry, LIMITS } from '@domaplan/records';
-import {
-  mdiArchiveOutline,
-  mdiBackupRestore,
-  mdiCloudAlertOutline,
-  mdiCloudUploadOutline,
-  mdiUndoVariant,
-} from '@mdi/js';
+import { mdiArchiveOutline, mdiCloudAlertOutline, mdiCloudUploadOutline, mdiUndoVariant } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +19,7 @@ import { useHomeView } from '@/stores/hooks';
 import type { CloudSync } from '@/stores/sync/sync';
 
 import { BackupSheet, type ListedBackup } from './backup-sheet';
+import { BackupUsageCard } from './backup-usage-card';
 import { contentsText, sizeText } from './backup-words';
 import { OwnersCloud } from './owners-cloud';
 import { useBackups } from './use-backups';
@@ -46,8 +41,7 @@ function SignedOut({ sync }: { sync: CloudSync }): ReactElement {
   const { mutate, isPending } = useSyncAction(sync.turnOn);
   return (
     <EmptyState
-      icon={mdiBackupRestore}
-      tint="tintSensor"
+      illustration="backups"
       title={t('sync.backups.offTitle')}
       message={t(isOff ? 'sync.backups.offMessage' : 'sync.failure.unauthorized', { provider: sync.provider })}
     >
@@ -78,7 +72,7 @@ function NothingListed({ cloud }: { cloud: UseQueryResult<BackupEntry[]> }): Rea
     );
   }
   return (
-    <EmptyState {...PLACE_LOOKS.cloud} title={t('sync.backups.emptyTitle')} message={t('sync.backups.emptyMessage')} />
+    <EmptyState illustration="backups" title={t('sync.backups.emptyTitle')} message={t('sync.backups.emptyMessage')} />
   );
 }
 
@@ -118,7 +112,6 @@ function Backups({ sync }: { sync: CloudSync }): ReactElement {
   return (
     <Screen
       title={t('sync.backups.title')}
-      subtitle={listed.length > 0 ? t('sync.backups.used', { used: listed.length, limit: LIMITS.backups }) : undefined}
       footer={
         propertyName !== undefined &&
         cloud?.isSuccess && (
@@ -135,6 +128,7 @@ function Backups({ sync }: { sync: CloudSync }): ReactElement {
       <ScreenScroll>
         {!cloud && <SignedOut sync={sync} />}
         {cloud && listed.length === 0 && <NothingListed cloud={cloud} />}
+        {listed.length > 0 && <BackupUsageCard backupCount={listed.length} />}
         {listed.length > 0 && (
           <RowGroup title={t('sync.backups.inCloud')} note={t('sync.backups.inCloudNote', { limit: LIMITS.backups })}>
             {rows(listed, 'cloud')}

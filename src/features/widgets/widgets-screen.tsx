@@ -1,7 +1,7 @@
-import { mdiCar, mdiGestureTapHold, mdiPlus, mdiWidgetsOutline } from '@mdi/js';
+import { mdiCar, mdiGestureTapHold, mdiPlus } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -18,18 +18,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { WIDGET_SIZES, type WidgetSize } from '@/domain/widgets/layout';
 import { widgetControls } from '@/domain/widgets/quick-actions';
+import { useHasTwoColumns } from '@/lib/layout';
 import { useHomeView, useSession } from '@/stores/hooks';
 
 import { ControlPicker } from './control-picker';
 import { ItemList, type Scroller } from './item-list';
 import { WidgetPreview } from './widget-preview';
-
-/** Room for the rail, a widget at its true size and the list. */
-const TWO_COLUMNS_FROM = 1000;
-
-function useHasTwoColumns(): boolean {
-  return useWindowDimensions().width >= TWO_COLUMNS_FROM;
-}
 
 function Directions(): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +46,7 @@ function NothingToControl(): ReactElement {
   const { t } = useTranslation();
   const addDevice = useAddDevice();
   return (
-    <EmptyState icon={mdiWidgetsOutline} title={t('widgets.noDevices.title')} message={t('widgets.noDevices.message')}>
+    <EmptyState illustration="widget" title={t('widgets.noDevices.title')} message={t('widgets.noDevices.message')}>
       <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
     </EmptyState>
   );

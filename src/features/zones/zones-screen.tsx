@@ -1,4 +1,4 @@
-import { mdiFloorPlan, mdiPencilOutline } from '@mdi/js';
+import { mdiPencilOutline } from '@mdi/js';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,7 +48,7 @@ export function ZonesScreen(): ReactElement {
         sections={sections}
         renderCard={(each) => <AreaCard {...each} />}
         empty={
-          <EmptyState icon={mdiFloorPlan} title={t('devices.zones.empty')} message={t('devices.zones.emptyHint')}>
+          <EmptyState illustration="plan" title={t('devices.zones.empty')} message={t('devices.zones.emptyHint')}>
             <Button icon={mdiPencilOutline} label={t('devices.zones.draw')} onPress={draw} />
           </EmptyState>
         }

@@ -1,14 +1,13 @@
-import { mdiHomeOutline } from '@mdi/js';
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { nameError } from '@/components/feedback/messages';
+import { Illustration } from '@/components/illustrations/illustration';
 import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -26,8 +25,8 @@ export function NameStep({ name, onType, onDone }: NameStepProps): ReactElement 
   const submit = (): void => void form.handleSubmit();
   return (
     <StepScreen step="name" footer={<Button label={t('common.continue')} onPress={submit} />}>
-      <ScreenScroll className="pt-6">
-        <IconTile icon={mdiHomeOutline} iconSize={36} className="size-[72px] rounded-3xl" />
+      <ScreenScroll>
+        <Illustration name="plan" className="-ml-5 h-[131px] w-[200px]" />
         <View className="gap-2">
           <Text variant="display">{t('editor.setup.question')}</Text>
           <Text className="text-quiet-on-sky">{t('editor.setup.promise')}</Text>

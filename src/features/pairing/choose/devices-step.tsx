@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { HaloDisc } from '@/components/ui/disc';
 import { ScreenScroll } from '@/components/ui/screen';
 import type { DriverDefinition } from '@/services/device-driver';
 import { useHome } from '@/stores/hooks';
@@ -9,7 +10,6 @@ import { useHome } from '@/stores/hooks';
 import { useFlow } from '../flow/flow-context';
 import { StepScreen } from '../flow/step-screen';
 import { repairStep, type StepProps } from '../flow/steps';
-import { HaloDisc } from '../parts/disc';
 import { FailureState } from '../parts/failure-state';
 import { Headline } from '../parts/headline';
 import { driverEmblem } from '../parts/integrations';

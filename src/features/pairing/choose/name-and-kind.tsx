@@ -11,6 +11,7 @@ import { nameError } from '@/components/feedback/messages';
 import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { HaloDisc } from '@/components/ui/disc';
 import { ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -19,7 +20,6 @@ import { fitName } from '@/domain/records/name';
 import type { FoundDevice } from '@/services/device-driver';
 
 import { StepScreen } from '../flow/step-screen';
-import { HaloDisc } from '../parts/disc';
 import { Headline } from '../parts/headline';
 import { statusOf } from './candidate-row';
 
@@ -44,7 +44,10 @@ export function NameAndKind({ found, onAdd, onBack }: NameAndKindProps): ReactEl
       footer={<Button icon={mdiMapMarkerPlus} label={t('pairing.details.place')} onPress={submit} />}
     >
       <ScreenScroll>
-        <Headline title={statusOf({ ...found, kind }) ?? kindName(kind)} message={joinFacts(controls) || undefined}>
+        <Headline
+          title={joinFacts([kindName(kind), statusOf({ ...found, kind })])}
+          message={joinFacts(controls) || undefined}
+        >
           <HaloDisc {...kindOf({ ...found, kind })} />
         </Headline>
         <form.Field name="name" validators={{ onSubmit: ({ value }) => nameError(value) }}>

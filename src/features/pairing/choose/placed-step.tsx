@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { kindOf } from '@/components/devices/kinds';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Disc, HaloDisc } from '@/components/ui/disc';
 import { Notice } from '@/components/ui/notice';
 import { ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -17,7 +18,6 @@ import { useHomeView } from '@/stores/hooks';
 
 import { StepScreen } from '../flow/step-screen';
 import type { StepProps } from '../flow/steps';
-import { Disc, HaloDisc } from '../parts/disc';
 
 const MOST_DISCS = 4;
 

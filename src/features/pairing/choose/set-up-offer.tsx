@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Disc } from '@/components/ui/disc';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 
 import { useFlow } from '../flow/flow-context';
-import { Disc } from '../parts/disc';
 import type { Linker } from './linker';
 import type { DeviceCandidate } from './use-candidates';
 

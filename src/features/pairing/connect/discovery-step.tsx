@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { joinFacts } from '@/components/controls/words';
 import { Icon } from '@/components/ui/icon';
-import { Row, RowGroup } from '@/components/ui/rows';
 import { ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/lib/i18n';
@@ -14,6 +13,7 @@ import { useHome } from '@/stores/hooks';
 import { useFlow } from '../flow/flow-context';
 import { StepScreen } from '../flow/step-screen';
 import { driversOf, pairingStep, type StepProps } from '../flow/steps';
+import { DriverRows } from '../parts/driver-rows';
 import { Headline } from '../parts/headline';
 import { driverEmblem, INTEGRATION_EMBLEMS } from '../parts/integrations';
 import { Radar } from '../parts/radar';
@@ -60,7 +60,6 @@ function AnnouncementRow({ heard, hubs }: { heard: Heard; hubs: readonly Hub[] }
 
 export function DiscoveryStep({ integration }: StepProps<'discovery'>): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const flow = useFlow();
   const definitions = driversOf(useHome().drivers, integration);
   const announcements = useAnnouncements(integration);
@@ -96,17 +95,11 @@ export function DiscoveryStep({ integration }: StepProps<'discovery'>): ReactEle
             {isFruitless && <Tips topic="discovery" />}
           </>
         )}
-        <RowGroup title={t('pairing.search.manual')}>
-          {definitions.map((definition) => (
-            <Row
-              key={definition.id}
-              {...driverEmblem(definition)}
-              label={definition.title[language]}
-              detail={definition.description[language]}
-              onPress={() => flow.open(pairingStep({ definition, input: {} }))}
-            />
-          ))}
-        </RowGroup>
+        <DriverRows
+          title={t('pairing.search.manual')}
+          definitions={definitions}
+          onSelect={(definition) => flow.open(pairingStep({ definition, input: {} }))}
+        />
       </ScreenScroll>
     </StepScreen>
   );

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Disc } from '@/components/ui/disc';
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
@@ -15,7 +16,6 @@ import { useColors } from '@/lib/theme/use-theme';
 import { useHome } from '@/stores/hooks';
 
 import { driversOf } from '../flow/steps';
-import { Disc } from '../parts/disc';
 import { INTEGRATION_EMBLEMS } from '../parts/integrations';
 
 type IntegrationCardProps = { integration: Integration; busy: boolean; onPress: () => void };

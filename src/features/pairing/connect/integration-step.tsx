@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { kindOf } from '@/components/devices/kinds';
 import { useDeviceAllowance } from '@/components/premium/use-premium';
 import { Card } from '@/components/ui/card';
+import { Disc } from '@/components/ui/disc';
 import { Notice } from '@/components/ui/notice';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { ScreenScroll } from '@/components/ui/screen';
@@ -16,7 +17,6 @@ import { useFlow } from '../flow/flow-context';
 import { StepScreen } from '../flow/step-screen';
 import { driversOf, integrationStep, type Step } from '../flow/steps';
 import { usePermitted } from '../flow/use-permitted';
-import { Disc } from '../parts/disc';
 import { driverEmblem } from '../parts/integrations';
 import { useHubs } from '../parts/use-hubs';
 import { IntegrationCard } from './integration-card';
@@ -61,12 +61,12 @@ export function IntegrationStep(): ReactElement {
         </View>
         {goal.type !== 'connect' && hubs.length > 0 && (
           <RowGroup title={t('pairing.alreadyConnected')}>
-            {hubs.map(({ connection, definition, deviceCount }) => (
+            {hubs.map(({ connection, definition, devices }) => (
               <Row
                 key={connection.id}
                 {...driverEmblem(definition)}
                 label={connection.name}
-                detail={t('pairing.deviceCount', { count: deviceCount })}
+                detail={t('pairing.deviceCount', { count: devices.length })}
                 onPress={() => pick(definition.integration, { name: 'devices', connection, definition })}
               />
             ))}

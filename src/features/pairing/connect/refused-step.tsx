@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { HaloDisc } from '@/components/ui/disc';
 import { ScreenScroll } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useSession } from '@/stores/hooks';
@@ -10,7 +11,6 @@ import { useSession } from '@/stores/hooks';
 import { useFlow } from '../flow/flow-context';
 import { StepScreen } from '../flow/step-screen';
 import type { StepProps } from '../flow/steps';
-import { HaloDisc } from '../parts/disc';
 import { Headline } from '../parts/headline';
 import { INTEGRATION_EMBLEMS } from '../parts/integrations';
 import { NumberedCard } from '../parts/tips';

@@ -1,22 +1,19 @@
-import { mdiShieldLockOutline } from '@mdi/js';
 import { useForm, useStore } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { failureMessage } from '@/components/feedback/messages';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { HaloDisc } from '@/components/ui/disc';
 import { Notice } from '@/components/ui/notice';
 import { ScreenScroll } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { i18n, useLanguage } from '@/lib/i18n';
 import { toDriverFailure } from '@/services/driver-failure';
 
 import { StepScreen } from '../flow/step-screen';
 import type { StepProps } from '../flow/steps';
-import { HaloDisc } from '../parts/disc';
 import { driverEmblem } from '../parts/integrations';
+import { PrivacyNote } from '../parts/privacy-note';
 import { SignInTextField } from './sign-in-text-field';
 import { usePair } from './use-pair';
 
@@ -82,14 +79,7 @@ export function SignInStep({ source, failure: firstFailure }: StepProps<'signIn'
             )}
           </form.Field>
         ))}
-        {fields.some(({ type }) => type === 'secret') && (
-          <View className="flex-row items-center gap-2.5 rounded-2xl bg-sunken p-3.5">
-            <Icon path={mdiShieldLockOutline} size={20} color="green" />
-            <Text variant="caption" className="flex-1">
-              {t('pairing.signIn.private')}
-            </Text>
-          </View>
-        )}
+        {fields.some(({ type }) => type === 'secret') && <PrivacyNote />}
       </ScreenScroll>
     </StepScreen>
   );

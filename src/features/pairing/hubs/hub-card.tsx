@@ -9,6 +9,7 @@ import { joinFacts } from '@/components/controls/words';
 import { failureMessage } from '@/components/feedback/messages';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Disc } from '@/components/ui/disc';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -17,9 +18,9 @@ import { useLanguage } from '@/lib/i18n';
 import type { ConnectionsState } from '@/stores/devices/connections';
 import { useHome } from '@/stores/hooks';
 
-import { Disc } from '../parts/disc';
 import { driverEmblem } from '../parts/integrations';
 import type { Hub } from '../parts/use-hubs';
+import { KindCounts } from './kind-counts';
 
 const DOTS = {
   connected: 'bg-green',
@@ -41,7 +42,8 @@ type HubCardProps = { hub: Hub; onPress: () => void; onRepair: () => void };
 
 export function HubCard({ hub, onPress, onRepair }: HubCardProps): ReactElement {
   const { t } = useTranslation();
-  const { connection, definition, deviceCount } = hub;
+  const { connection, definition, devices } = hub;
+  const deviceCount = devices.length;
   const language = useLanguage();
   const title = definition.title[language];
   const health = useStore(useHome().connections.state, (all) => all.health[connection.id]);
@@ -84,6 +86,7 @@ export function HubCard({ hub, onPress, onRepair }: HubCardProps): ReactElement 
           <Button size="small" tone="ink" label={t('pairing.connections.repair')} onPress={onRepair} />
         </Notice>
       )}
+      {deviceCount > 0 && <KindCounts devices={devices} />}
     </Card>
   );
 }

@@ -1,9 +1,7 @@
 import type { Integration } from '@domaplan/records';
 import { mdiBluetooth, mdiCloudKeyOutline, mdiHomeVariant, mdiWifi } from '@mdi/js';
 
-import type { ColorRole } from '@/lib/theme/palette';
-
-export type Emblem = { icon: string; tint: ColorRole };
+import type { Emblem } from '@/components/ui/disc';
 
 export const INTEGRATION_EMBLEMS: Record<Integration, Emblem> = {
   lan: { icon: mdiWifi, tint: 'accent' },

@@ -12,11 +12,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Disc, type Emblem } from '@/components/ui/disc';
 import { Icon } from '@/components/ui/icon';
 import { useColors, useScheme } from '@/lib/theme/use-theme';
-
-import { Disc } from './disc';
-import type { Emblem } from './integrations';
 
 const TURN_MS = 3_500;
 const UNIT_CIRCLE = '-100 -100 200 200';

@@ -2,12 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { Disc, type Emblem } from '@/components/ui/disc';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useColors } from '@/lib/theme/use-theme';
-
-import { Disc } from './disc';
-import type { Emblem } from './integrations';
 
 type ResultRowProps = Pick<TouchableProps, 'role' | 'aria-checked'> & {
   emblem: Emblem;

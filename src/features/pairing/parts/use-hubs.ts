@@ -1,11 +1,13 @@
+import type { Device } from '@domaplan/records';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { groupBy } from '@/domain/group-by';
 import type { DriverDefinition } from '@/services/device-driver';
 import type { Connection } from '@/stores/devices/connections';
 import { useHome, useHomeView } from '@/stores/hooks';
 
-export type Hub = { connection: Connection; definition: DriverDefinition; deviceCount: number };
+export type Hub = { connection: Connection; definition: DriverDefinition; devices: readonly Device[] };
 
 /** This phone's hubs and accounts, from the one that serves the most devices. */
 export function useHubs(): Hub[] {
@@ -14,15 +16,11 @@ export function useHubs(): Hub[] {
   const connections = useStore(home.connections.state, (state) => state.connections);
   const links = useStore(home.connections.state, (state) => state.links);
   return useMemo(() => {
-    const counts = new Map<string | undefined, number>();
-    for (const { id } of devices) {
-      const connectionId = links.get(id)?.connectionId;
-      counts.set(connectionId, (counts.get(connectionId) ?? 0) + 1);
-    }
+    const devicesByConnection = groupBy(devices, ({ id }) => links.get(id)?.connectionId);
     const hubs = connections.flatMap((connection) => {
       const definition = home.drivers.find(({ id }) => id === connection.driverId);
-      return definition ? [{ connection, definition, deviceCount: counts.get(connection.id) ?? 0 }] : [];
+      return definition ? [{ connection, definition, devices: devicesByConnection.get(connection.id) ?? [] }] : [];
     });
-    return hubs.sort((a, b) => b.deviceCount - a.deviceCount);
+    return hubs.sort((a, b) => b.devices.length - a.devices.length);
   }, [home, devices, connections, links]);
 }
