@@ -1,4 +1,4 @@
-import { button, changeDevice, control, launch, launchWith, sheet, stored, tab, text } from './support/app';
+import { button, changeDevice, control, launch, launchWith, sheet, stored, tab, TABLET, text } from './support/app';
 import { closeSheet, commandLog } from './support/controls';
 import { restingCentre } from './support/plan';
 import { expect, test } from './support/test';
@@ -62,6 +62,21 @@ test('a room tells what it is doing, and switches off the lights that are on', a
   await expect(button(page, 'All lights off')).toBeDisabled();
   await button(page, 'Back').tap();
   await expect(button(page, 'Living room, 3 devices, Heating, 21.5° · 46%')).toBeVisible();
+});
+
+test('the plan picture of a room opens that room on the Plan tab', async ({ page }) => {
+  await launchWith(page, {}, '/zones/living');
+  await button(page, 'Show on plan').tap();
+  await expect(page.getByRole('dialog', { name: 'Living room' })).toBeVisible();
+});
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: TABLET });
+  test('a room shows the controls of its devices', async ({ page }) => {
+    await launchWith(page, {}, '/zones/living');
+    await page.getByLabel('25%', { exact: true }).filter({ visible: true }).tap();
+    await commandLog(page)(['bay-window', 'position', 25]);
+  });
 });
 
 test('a device is renamed, moved and given another kind, and its deletion takes its uses along', async ({ page }) => {

@@ -39,12 +39,13 @@ function Readings({ device, live }: Described): ReactElement | null {
 
 type QuickControlsProps = {
   deviceId: string;
+  hasLiveView?: boolean;
   /** Called before it opens another screen, for a sheet to close. */
   onLeave?: () => void;
 };
 
 /** What a tap on a marker brings: in a sheet on a phone, and in the panel on a tablet. */
-export function QuickControls({ deviceId, onLeave }: QuickControlsProps): ReactElement | null {
+export function QuickControls({ deviceId, hasLiveView = true, onLeave }: QuickControlsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const described = useDescribed(deviceId);
@@ -56,7 +57,7 @@ export function QuickControls({ deviceId, onLeave }: QuickControlsProps): ReactE
         <StarButton device={device} tone="plain" />
       </DeviceHeading>
       <ReachNotice deviceId={deviceId} status={live.status} onLeave={onLeave} />
-      {live.status === 'online' && device.capabilities.includes('liveView') && (
+      {hasLiveView && live.status === 'online' && device.capabilities.includes('liveView') && (
         <LiveView deviceId={deviceId} onLeave={onLeave} />
       )}
       <DeviceControls device={device} live={live} />

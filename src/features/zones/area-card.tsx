@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { joinFacts } from '@/components/controls/words';
 import { useSummary, useTally } from '@/components/devices/use-tally';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -25,10 +24,12 @@ export const AreaCard = memo(function AreaCard({ area, devices }: FurnishedArea)
   return (
     <Touchable
       label={[area.name, count, summary, climate].filter(Boolean).join(', ')}
-      className={twMerge('grow rounded-3xl border bg-card pt-2 pb-3.5', hasAlarm ? 'border-alarm' : 'border-hairline')}
+      className={twMerge('grow rounded-3xl border bg-card pb-3.5', hasAlarm ? 'border-alarm' : 'border-hairline')}
       onPress={() => navigation.navigate('Area', { areaId: area.id })}
     >
-      <AreaShape area={area} devices={devices} frame={FRAME} />
+      <View className="m-1.5 rounded-[18px] bg-land py-1">
+        <AreaShape area={area} devices={devices} frame={FRAME} />
+      </View>
       <View className="gap-0.5 px-3.5 pt-1">
         <Text variant="label" numberOfLines={2}>
           {area.name}
@@ -36,12 +37,19 @@ export const AreaCard = memo(function AreaCard({ area, devices }: FurnishedArea)
         <Text variant="caption" className={hasAlarm ? 'text-danger' : count ? 'text-ink' : undefined}>
           {summary}
         </Text>
-        {count && (
-          <Text variant="caption" className="text-[12px] leading-[16px]">
-            {joinFacts([count, climate])}
-          </Text>
-        )}
       </View>
+      {count && (
+        <View className="mt-auto flex-row flex-wrap justify-between gap-x-2 px-3.5 pt-1.5">
+          <Text variant="caption" className="text-[12px] leading-[16px]">
+            {count}
+          </Text>
+          {climate !== null && (
+            <Text variant="control" className="text-[12px] leading-[16px] tabular-nums">
+              {climate}
+            </Text>
+          )}
+        </View>
+      )}
     </Touchable>
   );
 });

@@ -1,84 +1,100 @@
-import { mdiFloorPlan, mdiLightbulbGroupOutline, mdiPlus } from '@mdi/js';
+import { mdiLightbulbGroupOutline, mdiPlus } from '@mdi/js';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { joinFacts } from '@/components/controls/words';
 import { DeviceGrid } from '@/components/devices/device-grid';
 import { GoneScreen } from '@/components/devices/gone-screen';
-import { LightsOffButton } from '@/components/devices/lights-off-button';
 import { useAddDevice } from '@/components/devices/use-add-device';
 import { storeyName, useAreas } from '@/components/devices/use-areas';
-import { useSummary } from '@/components/devices/use-tally';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { RoundButton } from '@/components/ui/round-button';
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Row } from '@/components/ui/rows';
+import { Screen, useBottomClearance } from '@/components/ui/screen';
 import type { FurnishedArea } from '@/domain/devices/areas';
 import { polygonArea } from '@/domain/geometry';
 import { useFormat } from '@/lib/format';
-import { type ScreenProps, showTab } from '@/lib/navigation';
+import { useIsWide } from '@/lib/layout';
+import type { ScreenProps } from '@/lib/navigation';
 
-import { AreaShape } from './area-shape';
-import { useClimate } from './use-climate';
+import { AreaControlsList } from './area-controls-list';
+import { AreaPlanCard } from './area-plan-card';
+import { AreaStatusCard } from './area-status-card';
 
-const FRAME = { width: 296, height: 190, markerRadius: 16 };
+const MIN_PLAN_HEIGHT = 240;
+/** The height that the stacked layout reserves for the header, the status card and one row of devices. */
+const RESERVED_HEIGHT = 500;
 
-function Overview({ area, devices }: FurnishedArea): ReactElement {
-  const summary = useSummary(devices);
-  const climate = useClimate(devices);
+function NoDevicesCard(): ReactElement {
+  const { t } = useTranslation();
+  const addDevice = useAddDevice();
   return (
-    <Card className="mx-4 mt-1 mb-3 gap-3 rounded-3xl pt-2">
-      <AreaShape area={area} devices={devices} frame={FRAME} />
-      {devices.length > 0 && (
-        <Text variant="label" className="-mt-2 text-center">
-          {joinFacts([summary, climate])}
-        </Text>
-      )}
-      <LightsOffButton devices={devices} className="w-full max-w-[360px] self-center" />
+    <Card className="mx-4 gap-4 rounded-3xl">
+      <Row
+        icon={mdiLightbulbGroupOutline}
+        label={t('devices.zones.noDevices')}
+        detail={t('devices.zones.noDevicesHint')}
+        className="min-h-0 p-0"
+      />
+      <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
     </Card>
   );
 }
 
-export function AreaScreen({ route, navigation }: ScreenProps<'Area'>): ReactElement {
+function StackedLayout({ area, devices }: FurnishedArea): ReactElement {
+  const planHeight = Math.max(MIN_PLAN_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  const sections = useMemo(() => [{ key: area.id, items: devices }], [area.id, devices]);
+  const header = (
+    <View className="px-4 pt-1">
+      <View className="mb-3" style={{ height: planHeight }}>
+        <AreaPlanCard area={area} />
+      </View>
+      {devices.length > 0 && <AreaStatusCard devices={devices} />}
+    </View>
+  );
+  return <DeviceGrid sections={sections} header={header} empty={<NoDevicesCard />} />;
+}
+
+function WideLayout({ area, devices }: FurnishedArea): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return (
+    <View className="flex-1 flex-row">
+      <View className="flex-1 pt-1 pl-4" style={{ paddingBottom }}>
+        <AreaPlanCard area={area} />
+      </View>
+      {devices.length > 0 ? (
+        <AreaControlsList devices={devices} />
+      ) : (
+        <View className="w-[440px] pt-1">
+          <NoDevicesCard />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function AreaScreen({ route }: ScreenProps<'Area'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const addDevice = useAddDevice();
-  const { areaId } = route.params;
-  const furnished = useAreas().find(({ area }) => area.id === areaId);
-  const sections = useMemo(() => [{ key: areaId, items: furnished?.devices ?? [] }], [areaId, furnished]);
+  const Layout = useIsWide() ? WideLayout : StackedLayout;
+  const furnished = useAreas().find(({ area }) => area.id === route.params.areaId);
   if (!furnished) return <GoneScreen list="Zones" />;
   const { area, devices } = furnished;
+  const hasDevices = devices.length > 0;
   return (
     <Screen
       title={area.name}
       subtitle={joinFacts([
         storeyName(furnished),
         format.measure(polygonArea(area.polygon), 'm²'),
-        devices.length > 0 && t('devices.count', { count: devices.length }),
+        hasDevices && t('devices.count', { count: devices.length }),
       ])}
-      actions={
-        <RoundButton
-          icon={mdiFloorPlan}
-          label={t('devices.showOnPlan')}
-          onPress={() => showTab(navigation, 'Plan', { areaId })}
-        />
-      }
+      actions={hasDevices && <RoundButton icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />}
     >
-      <DeviceGrid
-        sections={sections}
-        header={<Overview {...furnished} />}
-        empty={
-          <EmptyState
-            icon={mdiLightbulbGroupOutline}
-            title={t('devices.zones.noDevices')}
-            message={t('devices.zones.noDevicesHint')}
-          >
-            <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
-          </EmptyState>
-        }
-      />
+      <Layout key={area.id} {...furnished} />
     </Screen>
   );
 }
