@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
-import { ConfirmHost } from '@/components/ui/confirm';
+import { ConfirmHost } from '@/components/ui/confirm-host';
 import { SheetLayer } from '@/components/ui/sheet-stack';
 import { ToastHost } from '@/components/ui/toast';
 import { FullscreenCameraScreen } from '@/features/cameras/fullscreen-camera-screen';

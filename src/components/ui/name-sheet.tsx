@@ -7,8 +7,10 @@ import { cleanName } from '@/domain/records/name';
 import { nameError } from '../feedback/messages';
 import { boundTo } from './bound-to';
 import { Button } from './button';
+import { useDismissGuard } from './dismiss-guard';
 import { Sheet } from './sheet';
 import { TextField } from './text-field';
+import { useIsDirty } from './use-is-dirty';
 
 type NameFormProps = {
   name: string;
@@ -25,6 +27,7 @@ function NameForm({ name, onSave, onClose }: NameFormProps): ReactElement {
       if (onSave(cleanName(value.name))) onClose();
     },
   });
+  useDismissGuard(useIsDirty(form));
   const submit = (): void => void form.handleSubmit();
   return (
     <>

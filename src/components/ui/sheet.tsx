@@ -23,6 +23,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/lib/layout';
 import { MOTION } from '@/lib/theme/motion';
 
+import { confirmDiscard } from './confirm';
+import { DirtyFormIdsContext } from './dismiss-guard';
 import { RoundButton } from './round-button';
 import { SheetLayer, useSheetInFront } from './sheet-stack';
 import { Text } from './text';
@@ -36,7 +38,7 @@ export const InsideSheet = createContext(false);
 
 type SheetProps = {
   visible: boolean;
-  /** The owner dismissed it; set `visible` to false. */
+  /** The user dismissed it, and confirmed if `useDismissGuard` required that. Set `visible` to false. */
   onClose: () => void;
   /** Names the sheet for a screen reader, and heads it unless `bare`. */
   title: string;
@@ -78,11 +80,20 @@ function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: S
   const sheet = useRef<BottomSheet>(null);
   const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  useBackPress(visible, onClose);
+  const [dirtyFormIds] = useState(() => new Set<string>());
+
+  async function requestClose(): Promise<void> {
+    const isDirty = visible && dirtyFormIds.size > 0;
+    if (!isDirty || (await confirmDiscard())) return onClose();
+    // A swipe or a backdrop press has already moved the sheet off screen.
+    sheet.current?.expand();
+  }
+
+  useBackPress(visible, requestClose);
   // The animation keeps the callback that it started with, which must not close a later opening.
   const whenClosed = useRef<() => void>(undefined);
   useEffect(() => {
-    whenClosed.current = visible ? onClose : undefined;
+    whenClosed.current = visible ? requestClose : undefined;
     return () => (whenClosed.current = undefined);
   });
   const reportClosed = useCallback(() => whenClosed.current?.(), []);
@@ -114,7 +125,7 @@ function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: S
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           onLayout={onLayout}
           className="gap-4 px-5"
           style={{ paddingBottom: bottom + GUTTER }}
@@ -124,10 +135,12 @@ function PresentedSheet({ visible, onClose, title, bare, onLayout, children }: S
               <Text role="heading" variant="heading" className="flex-1 text-[20px] leading-[26px]">
                 {title}
               </Text>
-              <RoundButton icon={mdiClose} tone="sunken" label={t('common.close')} onPress={onClose} />
+              <RoundButton icon={mdiClose} tone="sunken" label={t('common.close')} onPress={requestClose} />
             </View>
           )}
-          <InsideSheet value>{children}</InsideSheet>
+          <InsideSheet value>
+            <DirtyFormIdsContext value={dirtyFormIds}>{children}</DirtyFormIdsContext>
+          </InsideSheet>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

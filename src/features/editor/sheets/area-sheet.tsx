@@ -9,8 +9,10 @@ import { nameError } from '@/components/feedback/messages';
 import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import type { Shape } from '@/domain/editor/shapes';
 import { cleanName } from '@/domain/records/name';
 
@@ -60,6 +62,7 @@ function AreaForm({ studio, shape: { kind, id }, onClose }: AreaProps): ReactEle
     defaultValues: { name: saved?.name ?? (kind === 'zone' ? nameFor(firstType) : ''), type: firstType },
     onSubmit: ({ value }) => save(cleanName(value.name), value.type) && onClose(),
   });
+  useDismissGuard(useIsDirty(form));
   const submit = (): void => void form.handleSubmit();
 
   function chooseType(type: ZoneType): void {
@@ -94,7 +97,7 @@ function AreaForm({ studio, shape: { kind, id }, onClose }: AreaProps): ReactEle
       ) : (
         <View className="flex-row flex-wrap gap-2">
           {ROOM_NAMES.map((key) => t(`editor.rooms.${key}`)).map((name) => (
-            <Chip key={name} label={name} onPress={() => chooseName(name)} className="grow px-3" />
+            <Chip key={name} label={name} onPress={() => chooseName(name)} className="max-w-[50%] grow px-3" />
           ))}
         </View>
       )}

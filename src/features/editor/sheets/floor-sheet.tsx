@@ -9,11 +9,13 @@ import { nameError } from '@/components/feedback/messages';
 import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Notice } from '@/components/ui/notice';
 import { Row, SwitchRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import { cleanName } from '@/domain/records/name';
 import { useFormat } from '@/lib/format';
 
@@ -32,6 +34,7 @@ function FloorForm({ studio, floor, onClose }: FloorProps): ReactElement {
     defaultValues: { name: floor.name, level: floor.level, hasOutline: floor.outline !== null },
     onSubmit: ({ value }) => studio.floors.change(floor, { ...value, name: cleanName(value.name) }) && onClose(),
   });
+  useDismissGuard(useIsDirty(form));
 
   function levelError(level: number): string | undefined {
     const name = others.find((other) => other.level === level && level !== floor.level)?.name;
@@ -46,8 +49,9 @@ function FloorForm({ studio, floor, onClose }: FloorProps): ReactElement {
       action: t('common.delete'),
       destructive: true,
     };
+    if (!isEmpty && !(await confirm(question))) return;
     onClose();
-    if (isEmpty || (await confirm(question))) studio.floors.remove(floor);
+    studio.floors.remove(floor);
   }
 
   return (

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { boundTo } from '@/components/ui/bound-to';
 import { Button } from '@/components/ui/button';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Sheet } from '@/components/ui/sheet';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import type { Wall } from '@/domain/editor/walls';
 import { distance } from '@/domain/geometry';
 
@@ -26,6 +28,7 @@ function LengthForm({ studio, wall, onClose }: LengthProps): ReactElement {
       if (fault) formApi.setFieldMeta('length', (meta) => ({ ...meta, errorMap: { onSubmit: faultMessage(fault) } }));
     },
   });
+  useDismissGuard(useIsDirty(form));
   const submit = (): void => void form.handleSubmit();
   return (
     <>

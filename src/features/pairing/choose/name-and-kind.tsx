@@ -15,6 +15,7 @@ import { HaloDisc } from '@/components/ui/disc';
 import { ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import { offeredControls } from '@/domain/devices/capabilities';
 import { fitName } from '@/domain/records/name';
 import type { FoundDevice } from '@/services/device-driver';
@@ -31,7 +32,8 @@ export function NameAndKind({ found, onAdd, onBack }: NameAndKindProps): ReactEl
     defaultValues: { name: fitName(found.name), kind: found.kind },
     onSubmit: ({ value }) => onAdd({ ...found, ...value }),
   });
-  const { name, kind } = useStore(form.store, (state) => state.values);
+  const kind = useStore(form.store, (state) => state.values.kind);
+  const isDirty = useIsDirty(form);
   const submit = (): void => void form.handleSubmit();
   const controls = offeredControls({ ...found, kind }).map((control) => controlName(control));
 
@@ -39,7 +41,7 @@ export function NameAndKind({ found, onAdd, onBack }: NameAndKindProps): ReactEl
     <StepScreen
       title={t('pairing.details.title')}
       subtitle={found.room ?? undefined}
-      hasTypedText={name !== fitName(found.name)}
+      isDirty={isDirty}
       onLeave={onBack}
       footer={<Button icon={mdiMapMarkerPlus} label={t('pairing.details.place')} onPress={submit} />}
     >

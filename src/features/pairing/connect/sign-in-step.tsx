@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { HaloDisc } from '@/components/ui/disc';
 import { Notice } from '@/components/ui/notice';
 import { ScreenScroll } from '@/components/ui/screen';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import { i18n, useLanguage } from '@/lib/i18n';
 import { toDriverFailure } from '@/services/driver-failure';
 
@@ -38,7 +39,7 @@ export function SignInStep({ source, failure: firstFailure }: StepProps<'signIn'
       pair(value);
     },
   });
-  const hasTypedText = useStore(form.store, (state) => !state.isDefaultValue);
+  const isDirty = useIsDirty(form);
   const submit = (): void => void form.handleSubmit();
   const problem = failure ? signInMessage(failure) : undefined;
   const fieldAtFault = fields.find((field) => field.name === toDriverFailure(failure).field);
@@ -47,7 +48,7 @@ export function SignInStep({ source, failure: firstFailure }: StepProps<'signIn'
     <StepScreen
       title={name ?? definition.title[language]}
       subtitle={definition.description[language]}
-      hasTypedText={hasTypedText}
+      isDirty={isDirty}
       footer={
         <>
           {problem !== undefined && !fieldAtFault && <Notice level="error" message={problem} />}

@@ -1,5 +1,6 @@
 import type { Device } from '@domaplan/records';
 import { mdiCheck, mdiPlus } from '@mdi/js';
+import { dequal } from 'dequal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { ControlInput } from '@/components/controls/control-input';
 import { controlName } from '@/components/controls/words';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Text } from '@/components/ui/text';
 import { type Control, isControl, offeredControls } from '@/domain/devices/capabilities';
 import { isEntrance } from '@/domain/devices/condition';
@@ -41,14 +43,16 @@ export function ActionForm({ device, action, onDone }: ActionFormProps): ReactEl
     control,
     value: startingValue(device, control, states.get(device.id).values),
   });
-  const [wish, setWish] = useState(
+  const [initialWish] = useState(
     () =>
       (action && isControl(action.control) && fitWish(device, { control: action.control, value: action.value })) ||
       startingWish(controls[0] ?? 'on'),
   );
+  const [wish, setWish] = useState(initialWish);
   const [alsoIds, setAlsoIds] = useState<string[]>([]);
   const peers = action ? [] : peersOf(device, wish, devices);
   const targets = [device, ...peers.filter(({ id }) => alsoIds.includes(id))];
+  useDismissGuard(!dequal(wish, initialWish) || targets.length > 1);
 
   return (
     <>

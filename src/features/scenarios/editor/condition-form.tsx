@@ -6,9 +6,11 @@ import { Platform } from 'react-native';
 
 import { controlName, describeValue } from '@/components/controls/words';
 import { Button } from '@/components/ui/button';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import { conditionValues } from '@/domain/scenarios/draft';
 import { OPERATORS, type StateTrigger, type Subject, subjectsOf, subjectValue } from '@/domain/scenarios/trigger';
 import { parseDecimal } from '@/domain/text';
@@ -59,6 +61,7 @@ function Comparison({ device, subject, trigger, onDone }: ConditionFormProps & {
         value: read(entered) ?? entered,
       }),
   });
+  useDismissGuard(useIsDirty(form));
   const error = t(`scenarios.condition.enter.${kind !== 'number' ? 'text' : unit === '%' ? 'percent' : 'number'}`);
 
   return (
@@ -116,7 +119,9 @@ export function ConditionForm({ device, trigger, onDone }: ConditionFormProps): 
   const { t } = useTranslation();
   const subjects = subjectsOf(device);
   const own = trigger?.deviceId === device.id ? trigger : undefined;
-  const [subject, setSubject] = useState(own?.control ?? subjects[0] ?? 'on');
+  const initialSubject = own?.control ?? subjects[0] ?? 'on';
+  const [subject, setSubject] = useState(initialSubject);
+  useDismissGuard(subject !== initialSubject);
   return (
     <>
       <ChipChoice

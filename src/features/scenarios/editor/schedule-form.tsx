@@ -7,11 +7,13 @@ import { twMerge } from 'tailwind-merge';
 
 import { useNow } from '@/components/devices/use-now';
 import { Button } from '@/components/ui/button';
+import { useDismissGuard } from '@/components/ui/dismiss-guard';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useIsDirty } from '@/components/ui/use-is-dirty';
 import { timeOf } from '@/domain/energy/calendar';
 import { type TimeTrigger, WEEKDAYS } from '@/domain/scenarios/trigger';
 import { useHomeView } from '@/stores/hooks';
@@ -62,6 +64,7 @@ export function ScheduleForm({ trigger = USUAL, onDone }: ScheduleFormProps): Re
     useHomeView((view) => view.property?.timeZone ?? 'UTC'),
   );
   const form = useForm({ defaultValues: trigger, onSubmit: ({ value }) => onDone(value) });
+  useDismissGuard(useIsDirty(form));
   useAnnouncement(useStore(form.store, ({ fieldMeta }) => fieldMeta.weekdays?.errors[0]));
   return (
     <>
