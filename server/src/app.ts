@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance, type FastifyPluginAsync, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -7,9 +6,6 @@ import type { ServerContext } from './context.ts';
 import { Refusal } from './refusal.ts';
 import { backupRoutes } from './routes/backups.ts';
 import { recordRoutes } from './routes/records.ts';
-
-/** For each account, at each server. The first upload of a full account fits. */
-const RATE_LIMIT = { max: 25_000, timeWindow: 5 * 60_000 };
 
 /** The largest backup needs this long on a slow line. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -22,19 +18,12 @@ function toRefusal(cause: FastifyError): Refusal {
 }
 
 const accountRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
-  await app.register(rateLimit, {
-    ...RATE_LIMIT,
-    global: false,
-    keyGenerator: ({ account }) => account.id,
-    errorResponseBuilder: () => new Refusal('tooManyRequests'),
-  });
   app.decorateRequest('account');
   // Before the body is read, so that a stranger cannot make the server hold one.
   app.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
     request.account = await authenticate(context, request, reply);
   });
-  app.addHook('onRequest', app.rateLimit());
 
   await app.register(recordRoutes, context);
   await app.register(backupRoutes, context);

@@ -5,6 +5,7 @@ import { after, before, describe, it } from 'node:test';
 
 import { openDatabase } from '../src/postgres/database.ts';
 import { createPostgresStore } from '../src/postgres/store.ts';
+import { RATE_LIMIT } from '../src/store.ts';
 import { describeContract } from './contract/index.ts';
 import { deploy } from './deployment.ts';
 import { sampleRecord } from './sample-record.ts';
@@ -50,11 +51,45 @@ describe('PostgreSQL', { skip }, () => {
     await deployment.close();
   });
 
-  describeContract(
-    'on PostgreSQL',
-    () => createPostgresStore(database),
-    (_, id, count) => deployment.pool.query('update account set live_records = $2 where id = $1', [id, count]),
-  );
+  const addRequests = (accountId, count) =>
+    deployment.pool.query('update request_window set request_count = request_count + $2 where account_id = $1', [
+      accountId,
+      count,
+    ]);
+  const getAccountId = async (subject) =>
+    (await deployment.pool.query('select id from account where subject = $1', [subject])).rows[0].id;
+
+  async function waitUntilBlockedBy({ processID }) {
+    const blockedSessions = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+    while ((await deployment.pool.query(blockedSessions, [processID])).rowCount === 0);
+  }
+
+  describeContract('on PostgreSQL', {
+    openStore: () => createPostgresStore(database),
+    addRecords: (_, id, count) =>
+      deployment.pool.query('update account set live_records = $2 where id = $1', [id, count]),
+    addRequests: (_, id, count) => addRequests(id, count),
+  });
+
+  it('shares one rate limit between concurrent requests to two servers', async () => {
+    const owner = await signIn('limited');
+    const allowedCount = 15;
+    const signInRequestCount = 1;
+    await addRequests(await getAccountId('limited'), RATE_LIMIT.maxRequests - signInRequestCount - allowedCount);
+    const statuses = await inParallel(2 * allowedCount, (index) => owner.put(servers[index % 2], sampleRecord()));
+    assert.deepEqual(statuses.sort(), [...Array(allowedCount).fill(200), ...Array(allowedCount).fill(429)]);
+  });
+
+  it('answers 401 when the account is deleted while its request is being counted', async () => {
+    const owner = await signIn('deleted');
+    const deleter = await deployment.pool.connect();
+    await deleter.query("begin; delete from account where subject = 'deleted'");
+    const status = owner.put(servers[0], sampleRecord());
+    await waitUntilBlockedBy(deleter);
+    await deleter.query('commit');
+    deleter.release();
+    assert.equal(await status, 401);
+  });
 
   it('migrates once when several start at the same moment', async (t) => {
     const fresh = await deploy(DATABASE_URL);
@@ -107,8 +142,7 @@ describe('PostgreSQL', { skip }, () => {
     const blocker = await deployment.pool.connect();
     await blocker.query("begin; select from account where subject = 'last' for update");
     const writing = owner.put(leaving, sampleRecord());
-    const blocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-    while ((await deployment.pool.query(blocked, [blocker.processID])).rowCount === 0);
+    await waitUntilBlockedBy(blocker);
     const exit = once(leaving.child, 'exit');
     leaving.child.kill('SIGTERM');
     while (!leaving.output().includes('stopping')) await once(leaving.child.stdout, 'data');

@@ -3,7 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { type BackupEntry, type Envelope, LIMITS, supersedes } from '@domaplan/records';
 
 import { Refusal } from '../../../server/src/refusal';
-import { type Account, PAGE, type Store, type StoredChange, TOKENS_PER_ACCOUNT } from '../../../server/src/store';
+import {
+  type Account,
+  PAGE,
+  RATE_LIMIT,
+  type RequestWindow,
+  type Store,
+  type StoredChange,
+  TOKENS_PER_ACCOUNT,
+} from '../../../server/src/store';
 
 /** Renewal tokens by hash, from the least recently used. */
 export type Logins = Map<string, { accountId: string; usedAt: number }>;
@@ -17,6 +25,7 @@ type Holdings = {
   /** In the order of their last change. */
   records: Map<string, StoredChange & { record: Envelope }>;
   backups: StoredBackup[];
+  requestWindow?: RequestWindow;
 };
 
 const toEntry = ({ payload: _payload, ...entry }: StoredBackup): BackupEntry => entry;
@@ -24,6 +33,15 @@ const toEntry = ({ payload: _payload, ...entry }: StoredBackup): BackupEntry => 
 function advance(holdings: Holdings, now: Date): Date {
   holdings.head = Math.max(holdings.head + 1, now.getTime());
   return new Date(holdings.head);
+}
+
+function countRequest(holdings: Holdings, now: Date): RequestWindow {
+  const previous = holdings.requestWindow;
+  holdings.requestWindow =
+    previous && previous.resetsAt > now
+      ? { ...previous, requestCount: previous.requestCount + 1 }
+      : { requestCount: 1, resetsAt: new Date(now.getTime() + RATE_LIMIT.windowMs) };
+  return holdings.requestWindow;
 }
 
 export function createMemoryStore(logins: Logins = new Map()): Store {
@@ -59,9 +77,13 @@ export function createMemoryStore(logins: Logins = new Map()): Store {
       logins.set(hash, { accountId, usedAt });
       for (const surplus of tokensOf(accountId).slice(0, -TOKENS_PER_ACCOUNT)) logins.delete(surplus);
     },
-    findToken: async (hash) => {
+
+    countRequest: async (accountId, now) => countRequest(holdingsOf(accountId), now),
+    countTokenRequest: async ({ hash, usedSince }, now) => {
       const login = logins.get(hash);
-      return login && { ...open(login.accountId), usedAt: new Date(login.usedAt) };
+      if (!login || login.usedAt < usedSince.getTime()) return undefined;
+      const account = open(login.accountId);
+      return { ...account, ...countRequest(holdingsOf(account.id), now), usedAt: new Date(login.usedAt) };
     },
 
     putRecord: async (accountId, record, now) => {

@@ -1,7 +1,19 @@
-import { type Store, TOKENS_PER_ACCOUNT } from '../store.ts';
+import { sql } from 'kysely';
+import { DatabaseError } from 'pg';
+
+import { Refusal } from '../refusal.ts';
+import { RATE_LIMIT, type RequestWindow, type Store, type TokenAccount, TOKENS_PER_ACCOUNT } from '../store.ts';
 import { type Database, withAccountLock } from './database.ts';
 
-type AccountQueries = Pick<Store, 'openAccount' | 'deleteAccount' | 'saveToken' | 'findToken'>;
+type AccountQueries = Pick<Store, 'openAccount' | 'deleteAccount' | 'saveToken' | 'countRequest' | 'countTokenRequest'>;
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** The foreign key fails when the account's deletion commits between the lookup and the count. */
+function rejectDeletedAccount(cause: unknown): never {
+  const isDeleted = cause instanceof DatabaseError && cause.code === FOREIGN_KEY_VIOLATION;
+  throw isDeleted ? new Refusal('unauthorized', { cause }) : cause;
+}
 
 export function accountQueries(database: Database): AccountQueries {
   return {
@@ -41,12 +53,24 @@ export function accountQueries(database: Database): AccountQueries {
         await transaction.deleteFrom('renewal_token').where('hash', 'in', surplus).execute();
       }),
 
-    findToken: (hash) =>
-      database
-        .selectFrom('renewal_token')
-        .innerJoin('account', 'account.id', 'account_id')
-        .select(['id', 'epoch', 'used_at as usedAt'])
-        .where('hash', '=', hash)
-        .executeTakeFirst(),
+    countRequest: async (accountId, now) => {
+      const { rows } = await sql<RequestWindow>`
+        select request_count as "requestCount", resets_at as "resetsAt"
+        from count_request(${accountId}, ${now}, ${RATE_LIMIT.windowMs})`
+        .execute(database)
+        .catch(rejectDeletedAccount);
+      const [requestWindow] = rows;
+      if (!requestWindow) throw new Refusal('internal');
+      return requestWindow;
+    },
+
+    countTokenRequest: async ({ hash, usedSince }, now) => {
+      const { rows } = await sql<TokenAccount>`
+        select id, epoch, used_at as "usedAt", request_count as "requestCount", resets_at as "resetsAt"
+        from count_token_request(${hash}, ${usedSince}, ${now}, ${RATE_LIMIT.windowMs})`
+        .execute(database)
+        .catch(rejectDeletedAccount);
+      return rows[0];
+    },
   };
 }

@@ -86,6 +86,48 @@ const MIGRATIONS: Record<string, Migration> = {
       `.execute(database);
     },
   },
+
+  // Unlogged, so that counting a request waits for no disk flush. A database crash resets the counts.
+  '0003-request-window': {
+    up: async (database) => {
+      await sql`
+        create unlogged table request_window (
+          account_id bigint primary key references account on delete cascade,
+          request_count integer not null,
+          resets_at timestamptz(3) not null
+        ) with (fillfactor = 70);
+
+        create function count_request(_account_id bigint, _now timestamptz, _window_ms integer)
+        returns request_window language plpgsql as $$
+        declare
+          counted request_window;
+        begin
+          insert into request_window as stored
+            values (_account_id, 1, _now + _window_ms * interval '1 millisecond')
+            on conflict (account_id) do update set
+              request_count = case when stored.resets_at > _now then stored.request_count + 1 else 1 end,
+              resets_at = case when stored.resets_at > _now then stored.resets_at else excluded.resets_at end
+            returning * into counted;
+          return counted;
+        end $$;
+
+        -- PL/pgSQL caches the join's plan, which would otherwise be made again for every request.
+        create function count_token_request(_hash text, _used_since timestamptz, _now timestamptz, _window_ms integer)
+        returns table (id bigint, epoch uuid, used_at timestamptz, request_count integer, resets_at timestamptz)
+        language plpgsql as $$
+        begin
+          select account.id, account.epoch, token.used_at into id, epoch, used_at
+            from renewal_token token join account on account.id = token.account_id
+            where token.hash = _hash and token.used_at >= _used_since;
+          if not found then return; end if;
+
+          select counted.request_count, counted.resets_at into request_count, resets_at
+            from count_request(id, _now, _window_ms) counted;
+          return next;
+        end $$
+      `.execute(database);
+    },
+  },
 };
 
 /** The migrator holds a lock, so servers that start together take turns. */

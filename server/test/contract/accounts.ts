@@ -82,7 +82,10 @@ export function accountsContract(server) {
     await (await server.owner('renews')).put(record);
     const renewal = await renewalFor('renews');
     assert.deepEqual((await server.as(renewal).page()).records, [record]);
-    assert.equal(await server.store.findToken(renewal), undefined);
+    assert.equal(
+      await server.store.countTokenRequest({ hash: renewal, usedSince: new Date(0) }, new Date()),
+      undefined,
+    );
     assert.equal(await trade(renewal), undefined);
   });
 
