@@ -9,6 +9,7 @@ import type { Unsubscribe } from '@/lib/emitter';
 import type { CloudAccount, CloudIdentity } from '@/services/cloud';
 
 import { platform } from '../platform';
+import { AppleSignInButton } from './apple-sign-in-button';
 import { createNonce } from './nonce';
 
 async function signIn(): Promise<CloudIdentity | null> {
@@ -40,5 +41,5 @@ function onRevoked(accountId: string, listener: () => void): Unsubscribe {
 
 /** Sign in with Apple, asking for neither name nor email. Android has a file of its own. */
 export function platformAccount(): CloudAccount | null {
-  return { provider: 'Apple', signIn, onRevoked };
+  return { provider: 'Apple', Button: AppleSignInButton, signIn, onRevoked };
 }

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { Bearer, SyncServer } from '@/lib/api/sync-api';
 import type { Unsubscribe } from '@/lib/emitter';
 
@@ -8,10 +10,14 @@ export type CloudIdentity = Required<Bearer> & {
   label: string | null;
 };
 
+export type ProviderButtonProps = { colorScheme: 'light' | 'dark'; height: number; onPress: () => void };
+
 /** The account that the phone itself is signed in to. */
 export type CloudAccount = {
   /** As its owner knows it: "Apple" or "Google". */
   provider: string;
+  /** The system's sign-in button, where the provider's guidelines call for it. */
+  Button?: ComponentType<ProviderButtonProps>;
   /** Shows the system's sheet. Null when the owner closes it. */
   signIn(): Promise<CloudIdentity | null>;
   /** Tells when the owner withdraws the app's access, or the phone moves to another account. */

@@ -14,6 +14,7 @@ import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
+import { SignInButton } from './sign-in-button';
 import { useSyncAction } from './use-sync-action';
 import { failureText } from './words';
 
@@ -36,6 +37,8 @@ function JoinSync({ sync }: { sync: CloudSync }): ReactElement {
   const lookAgain = useSyncAction(sync.syncNow);
   const hasLogin = useStore(sync.state, isSignedIn);
   const stage = failure ? 'failed' : syncedAt === null ? 'looking' : 'empty';
+  // A sign-in must start from the provider's own button if it has one, so a sheet shows that button first.
+  const hasProviderButton = useSession().services.cloud?.account.Button !== undefined;
 
   function closeAnd(next: () => void): void {
     setOpen(false);
@@ -50,8 +53,12 @@ function JoinSync({ sync }: { sync: CloudSync }): ReactElement {
         icon={mdiCloudDownloadOutline}
         label={t('sync.join.action')}
         busy={turnOn.isPending}
-        onPress={() => (hasLogin ? setOpen(true) : turnOn.mutate())}
+        onPress={() => (hasLogin || hasProviderButton ? setOpen(true) : turnOn.mutate())}
       />
+      <Sheet visible={isOpen && !hasLogin && hasProviderButton} title={t('sync.title')} onClose={() => setOpen(false)}>
+        <Text className="text-quiet">{t('sync.pitch', { provider: sync.provider })}</Text>
+        <SignInButton label={t('sync.turnOn')} busy={turnOn.isPending} onPress={turnOn.mutate} />
+      </Sheet>
       <Sheet visible={isOpen && hasLogin} title={t(`sync.join.${stage}`)} onClose={() => setOpen(false)}>
         {stage === 'looking' ? (
           <View className="items-center py-12">
