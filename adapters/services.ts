@@ -17,7 +17,7 @@ export function realServices(): Services {
   return {
     ...platform,
     secrets: secretStore,
-    drivers: [...networkDrivers(createNetwork()), ...nativeDrivers()],
+    drivers: [...networkDrivers(createNetwork(platform.connectivity)), ...nativeDrivers()],
     permissions: createPermissions(),
     billing: createBilling(),
     notifier: createNotifier(),

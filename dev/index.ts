@@ -21,7 +21,7 @@ import { expose } from './switches';
 const services: Services = {
   ...platform,
   secrets: secretsIn(platform.openStorage('stand-in-secrets')),
-  drivers: [...networkDrivers(standInNetwork()), ...standInNativeDrivers(), localDriver],
+  drivers: [...networkDrivers(standInNetwork(platform.connectivity)), ...standInNativeDrivers(), localDriver],
   permissions: standInPermissions(),
   billing: standInBilling(),
   notifier: standInNotifier(),

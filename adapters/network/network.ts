@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/lib/emitter';
+import type { Connectivity } from '@/services/connectivity';
 
 export type SocketListener = {
   onOpen(): void;
@@ -20,6 +21,8 @@ export type Network = {
   fetch(url: string, init: RequestInit): Promise<Response>;
   openSocket(url: string, listener: SocketListener, headers?: Record<string, string>): Socket;
   browse(type: ServiceType, onService: (service: Service) => void): Unsubscribe;
+  /** Absent in Node, which has no network change events. */
+  connectivity?: Connectivity;
   /** Only in a browser, which may show another origin's pictures but not fetch them: a way to wait until one has loaded. */
   imageLoaderFor?(origin: string): ((url: string) => Promise<void>) | undefined;
 };

@@ -3,6 +3,7 @@ import type { DeviceDriver, DriverListener } from '@/services/device-driver';
 import { DriverFailure, toDriverFailure } from '@/services/driver-failure';
 
 import type { Channel } from './channel';
+import type { Network } from './network';
 import { bounded } from './waiting';
 
 /** One connection, from its sign-in until its channel closes. */
@@ -24,6 +25,7 @@ const HOME_PACE = { pingEveryMs: 30_000, firstRetryMs: 500, slowestRetryMs: 5_00
 
 /** Keeps a session up while anyone subscribes, and notices one that has died without a word. */
 export function supervise<S extends Session>(
+  { connectivity }: Pick<Network, 'connectivity'>,
   connect: (signal: AbortSignal) => Promise<S>,
   { pingEveryMs, firstRetryMs, slowestRetryMs } = HOME_PACE,
 ): Supervisor<S> {
@@ -81,6 +83,16 @@ export function supervise<S extends Session>(
     return attempt.ready;
   }
 
+  function retryAfterNetworkChange(): void {
+    if (givenUp || subscribers.size === 0) return;
+    retryMs = firstRetryMs;
+    // A socket that was opened on the previous network can be dead without a close event.
+    if (attempt?.session) void checkAlive(attempt.session);
+    else void connected();
+  }
+
+  const unsubscribeFromNetwork = connectivity?.onReconnect(retryAfterNetworkChange);
+
   return {
     run: (work) =>
       bounded(async (deadline) => {
@@ -103,6 +115,7 @@ export function supervise<S extends Session>(
       };
     },
     close: () => {
+      unsubscribeFromNetwork?.();
       givenUp = new DriverFailure('unreachable');
       subscribers.forEach(detach);
       subscribers.clear();

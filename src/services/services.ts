@@ -4,6 +4,7 @@ import type { AppActivity } from './app-activity';
 import type { Billing } from './billing';
 import type { CarScreen } from './car-screen';
 import type { Cloud } from './cloud';
+import type { Connectivity } from './connectivity';
 import type { Demo } from './demo';
 import type { DriverDefinition } from './device-driver';
 import type { HomeWidgets } from './home-widgets';
@@ -18,6 +19,7 @@ export type Platform = {
   /** Language codes, from the most preferred. */
   systemLanguages(): string[];
   activity: AppActivity;
+  connectivity: Connectivity;
 };
 
 /** The outside world, as an entry point hands it in. */

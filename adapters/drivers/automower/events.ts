@@ -16,7 +16,7 @@ export function listenToEvents(
   tokens: Tokens,
   { onEvent, onGap }: { onEvent(event: Fields): void; onGap(): void },
 ): Unsubscribe {
-  const socket = supervise(async (signal): Promise<Session> => {
+  async function openSession(signal: AbortSignal): Promise<Session> {
     const headers = { Authorization: `Bearer ${await tokens.get(signal)}` };
     const channel = openChannel(network, EVENTS_URL, { signal, headers });
     await channel.opened();
@@ -29,7 +29,9 @@ export function listenToEvents(
         return channel.next(() => true);
       },
     };
-  }, PACE);
+  }
+
+  const socket = supervise(network, openSession, PACE);
   const ignore = (): void => undefined;
   socket.subscribe([], { onReport: ignore, onAlive: ignore, onLost: ignore });
   return socket.close;

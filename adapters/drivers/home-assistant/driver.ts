@@ -15,7 +15,7 @@ import type { TimedRuns } from './timed-runs';
 export function openHub(network: Network, initial: Credentials, save: SaveCredentials, runs: TimedRuns): DeviceDriver {
   const credentials = followingAddress(initial, save);
   let wasFound = true;
-  const hub = supervise(async (signal) => {
+  const hub = supervise(network, async (signal) => {
     const { settings, secret } = credentials.get();
     if (!secret) throw new DriverFailure('unauthorized');
     const patience = wasFound ? 'brief' : 'patient';

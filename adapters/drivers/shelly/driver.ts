@@ -33,7 +33,7 @@ async function sendWish(session: ShellySession, handle: string, wish: Wish): Pro
 
 export function openShelly(network: Network, initial: Credentials, save: SaveCredentials): DeviceDriver {
   const credentials = followingAddress(initial, save);
-  const unit = supervise(async (signal) => {
+  const unit = supervise(network, async (signal) => {
     const { rpc, address } = await locateShelly(network, credentials.get(), signal);
     await credentials.moveTo(address);
     return startSession(rpc);

@@ -1,3 +1,5 @@
+import type { Connectivity } from '@/services/connectivity';
+
 import { listenTo, type Network } from '../../../adapters/network/network';
 import { createSwitches, expose } from '../../switches';
 import { memoryNetwork } from './far-end';
@@ -18,7 +20,7 @@ const browser: Omit<Network, 'browse'> = {
 const loadImage = (src: string): Promise<void> => Object.assign(new Image(), { src }).decode();
 
 /** Stand-ins for mDNS, for the devices that it announces and for the manufacturer. Any other address is the real one. */
-export function standInNetwork(): Network {
+export function standInNetwork(connectivity: Connectivity): Network {
   const [hub, shelly, husqvarna] = [standInHub(), standInShelly(), standInHusqvarna()];
   const farEnds = {
     [`${AT.hub}:8123`]: hub,
@@ -46,6 +48,7 @@ export function standInNetwork(): Network {
   const isStandIn = (url: string): boolean => Object.hasOwn(farEnds, new URL(url).host);
   const routeTo = (url: string): Omit<Network, 'browse'> => (isStandIn(url) ? memory : browser);
   return {
+    connectivity,
     browse: memory.browse,
     imageLoaderFor: (origin) => (isStandIn(origin) ? undefined : loadImage),
     fetch: (url, init) => routeTo(url).fetch(url, init),

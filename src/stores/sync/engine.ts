@@ -6,6 +6,7 @@ import type { SyncApi } from '@/lib/api/sync-api';
 import { SyncFailure, type SyncFailureCode } from '@/lib/api/sync-failure';
 import { readJson, writeCache } from '@/lib/storage';
 import type { AppActivity } from '@/services/app-activity';
+import type { Connectivity } from '@/services/connectivity';
 
 import type { Wakefulness } from '../devices/wakefulness';
 import type { Home } from '../home';
@@ -24,6 +25,7 @@ type EngineOptions = {
   queryClient: QueryClient;
   wakefulness: Wakefulness;
   activity: AppActivity;
+  connectivity: Connectivity;
   onProgress(progress: Partial<Progress>): void;
 };
 

@@ -9,6 +9,8 @@ import { startSchedule } from './schedule';
 environmentManager.setIsServer(() => false);
 
 const [wakefulness, activity] = [{ ...createEmitter(), isAwake: () => true }, createEmitter()];
+const reconnections = createEmitter();
+const connectivity = { onReconnect: reconnections.subscribe };
 let schedule, failure, rounds;
 
 /** The seconds since the start at which rounds began during this time. */
@@ -25,7 +27,7 @@ beforeEach(() => {
     rounds.push(Date.now() / 1000);
     if (failure) throw failure;
   };
-  schedule = startSchedule({ queryClient: new QueryClient(), wakefulness, activity, key: 'home', round });
+  schedule = startSchedule({ queryClient: new QueryClient(), wakefulness, activity, connectivity, key: 'home', round });
 });
 afterEach(() => schedule.stop());
 
@@ -63,4 +65,27 @@ it('waits as long as the server asks', async () => {
   await roundsDuring(0);
   failure = new SyncFailure('server', { retryAfterMs: 90_000 });
   expect(await roundsDuring(110)).toEqual([10, 100]);
+});
+
+describe('when the network returns', () => {
+  it('retries immediately, and restarts the back-off from 2 s', async () => {
+    failure = new SyncFailure('offline');
+    await roundsDuring(200);
+    reconnections.emit();
+    expect(await roundsDuring(7)).toEqual([200, 202, 206]);
+  });
+
+  it('still honors Retry-After', async () => {
+    await roundsDuring(0);
+    failure = new SyncFailure('server', { retryAfterMs: 90_000 });
+    await roundsDuring(20);
+    reconnections.emit();
+    expect(await roundsDuring(90)).toEqual([100]);
+  });
+
+  it('adds no round after a successful one', async () => {
+    await roundsDuring(1);
+    reconnections.emit();
+    expect(await roundsDuring(10)).toEqual([10]);
+  });
 });

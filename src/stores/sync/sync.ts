@@ -34,7 +34,7 @@ export type CloudSync = {
 export type Sync = CloudSync | null;
 
 type SyncOptions = {
-  services: Pick<Services, 'cloud' | 'secrets' | 'activity' | 'newId'>;
+  services: Pick<Services, 'cloud' | 'secrets' | 'activity' | 'connectivity' | 'newId'>;
   wakefulness: Wakefulness;
   phoneStorage: KeyValueStorage;
   queryClient: QueryClient;
@@ -77,7 +77,8 @@ function createCloudSync(cloud: Cloud, { services, phoneStorage, homes, ...optio
     const { id, label } = login;
     const home = homes.state.getState().owner;
     state.setState({ ...SYNC_OFF, account: { id, label } });
-    const started = startEngine({ ...options, activity: services.activity, home, api: apiFor(login), onProgress });
+    const { activity, connectivity } = services;
+    const started = startEngine({ ...options, activity, connectivity, home, api: apiFor(login), onProgress });
     engine = started;
     // Bound to this engine, so that work begun for one account cannot go on in the next.
     backups = createBackups(home, () => (engine === started ? started.exchange : refuseAsSignedOut()));

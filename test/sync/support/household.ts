@@ -66,6 +66,7 @@ function createPhone({ routes, issuer }) {
     secrets: secretsIn(phone.secrets),
     drivers: [],
     activity,
+    connectivity: { onReconnect: createEmitter().subscribe },
     cloud: {
       server: { url: '', fetch },
       account: { provider: 'Test', signIn, onRevoked: (_id, listener) => revoked.subscribe(listener) },
