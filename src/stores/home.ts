@@ -38,6 +38,7 @@ export function createHome(options: HomeOptions): Home {
   const states = createDeviceStates(records, connections, cache);
   const commands = createCommands(records, connections, states);
   const monitor = createMonitor({ records, connections, states, wakefulness });
+  const unsubscribeFromSuspend = wakefulness.onSuspend(cache.flush);
   return {
     instanceId: newId(),
     storage,
@@ -51,6 +52,7 @@ export function createHome(options: HomeOptions): Home {
     dispose: () => {
       commands.dispose();
       monitor.dispose();
+      unsubscribeFromSuspend();
       cache.flush();
     },
   };

@@ -12,6 +12,7 @@ export async function scriptedHome(fields, values, storage = createMemoryStorage
     values,
     sent: [],
     opened: 0,
+    closeCount: 0,
     connectMs: 0,
     failure: null,
     listener: null,
@@ -34,18 +35,19 @@ export async function scriptedHome(fields, values, storage = createMemoryStorage
         const timer = setTimeout(() => far.report(), far.connectMs);
         return () => clearTimeout(timer);
       },
-      close() {},
+      close: () => void far.closeCount++,
     };
   };
 
   const activity = createEmitter();
+  const wakefulness = createWakefulness({ isActive: () => true, subscribe: activity.subscribe });
   const secretStorage = createMemoryStorage();
   const reopen = () =>
     createHome({
       storage,
       secrets: secretsIn(secretStorage),
       drivers: [{ id: 'scripted', open }],
-      wakefulness: createWakefulness({ isActive: () => true, subscribe: activity.subscribe }),
+      wakefulness,
       newId: randomUUID,
     });
   const home = reopen();
@@ -66,5 +68,13 @@ export async function scriptedHome(fields, values, storage = createMemoryStorage
   const { id } = await home.connections.add('scripted', { key: 'hub', name: 'Hub', settings: {}, secret: 'hub-token' });
   home.connections.link([{ deviceId: 'device', connectionId: id, handle: 'handle' }]);
   await jest.advanceTimersByTimeAsync(0);
-  return { home, far, reopen, secretStorage, setActive: activity.emit, live: () => home.states.get('device') };
+  return {
+    home,
+    far,
+    reopen,
+    secretStorage,
+    wakefulness,
+    setActive: activity.emit,
+    live: () => home.states.get('device'),
+  };
 }

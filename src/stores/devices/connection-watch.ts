@@ -4,6 +4,7 @@ import { DRIVER_TIMEOUT_MS, type DriverFailure, toDriverFailure } from '@/servic
 
 import type { Connections, DeviceLink } from './connections';
 import type { WritableDeviceStates } from './device-states';
+import type { Wakefulness } from './wakefulness';
 
 const OFFLINE_AFTER_MS = 5 * 60_000;
 const CHECK_EVERY_MS = 5_000;
@@ -17,11 +18,13 @@ type WatchOptions = {
   links: readonly DeviceLink[];
   connections: Connections;
   states: WritableDeviceStates;
+  wakefulness: Wakefulness;
   recover(deviceId: string): void;
 };
 
 /** Feeds one connection's reports into the state map, and decides when its devices are Offline. */
-export function watchConnection({ connectionId, links, connections, states, recover }: WatchOptions): Unsubscribe {
+export function watchConnection(options: WatchOptions): Unsubscribe {
+  const { connectionId, links, connections, states, wakefulness, recover } = options;
   const devicesByHandle = new Map<string, string[]>();
   for (const { handle, deviceId } of links)
     devicesByHandle.set(handle, [...(devicesByHandle.get(handle) ?? []), deviceId]);
@@ -50,6 +53,8 @@ export function watchConnection({ connectionId, links, connections, states, reco
 
   const listener: DriverListener = {
     onReport: (handle, report) => {
+      // This stops the watch if the app has been in the background for too long.
+      wakefulness.checkGracePeriod();
       if (stopped) return;
       setHealth('connected');
       if (report.reachable) reportedGone.delete(handle);

@@ -64,7 +64,7 @@ export function createMonitor({ records, connections, states, wakefulness }: Mon
       const recover = (deviceId: string): void => void retry(deviceId);
       watches.set(connectionId, {
         links,
-        stop: watchConnection({ connectionId, links, connections, states, recover }),
+        stop: watchConnection({ connectionId, links, connections, states, wakefulness, recover }),
       });
     }
   }

@@ -7,12 +7,17 @@ const BACKGROUND_GRACE_MS = 30_000;
 export type Wakefulness = {
   isAwake(): boolean;
   subscribe(listener: (awake: boolean) => void): Unsubscribe;
+  /** Ends an expired grace period. Android pauses timers in the background, but keeps delivering device events. */
+  checkGracePeriod(): void;
+  /** Calls `listener` when timers may stop and the process may be killed, so that deferred writes happen now. */
+  onSuspend(listener: () => void): Unsubscribe;
   /** For work without a screen, such as a widget's press or the car. Returns the release. */
   hold(): Unsubscribe;
 };
 
 export function createWakefulness(activity: AppActivity): Wakefulness {
   const changed = createEmitter<boolean>();
+  const suspensions = createEmitter();
   const holds = new Set<symbol>();
   let leftAt = activity.isActive() ? null : -Infinity;
   let awake = leftAt === null;
@@ -23,6 +28,7 @@ export function createWakefulness(activity: AppActivity): Wakefulness {
     if (next === awake) return;
     awake = next;
     changed.emit(awake);
+    if (!awake) suspensions.emit();
   }
 
   activity.subscribe((active) => {
@@ -32,11 +38,14 @@ export function createWakefulness(activity: AppActivity): Wakefulness {
     leftAt = active ? null : Date.now();
     if (!active) timer = setTimeout(update, BACKGROUND_GRACE_MS + 100);
     update();
+    if (!active) suspensions.emit();
   });
 
   return {
     isAwake: () => awake,
     subscribe: changed.subscribe,
+    checkGracePeriod: update,
+    onSuspend: suspensions.subscribe,
     hold: () => {
       const hold = Symbol('hold');
       holds.add(hold);
@@ -44,6 +53,7 @@ export function createWakefulness(activity: AppActivity): Wakefulness {
       return () => {
         holds.delete(hold);
         update();
+        suspensions.emit();
       };
     },
   };

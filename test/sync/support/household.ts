@@ -22,7 +22,7 @@ export const unreachable = () => Promise.reject(new TypeError('Network request f
 /** The app's homes and sync as a session builds them. It starts asleep, so that it syncs only when a test says so. */
 function createPhone({ routes, issuer }) {
   const [revoked, activity] = [createEmitter(), createEmitter()];
-  const wakefulness = { ...createEmitter(), isAwake: () => false };
+  const wakefulness = { ...createEmitter(), isAwake: () => false, onSuspend: createEmitter().subscribe };
   const phone = {
     account: 'household',
     storages: {},
