@@ -30,6 +30,31 @@ describeContract('Apple Home', {
   },
 });
 
+/** What `listAccessories` and `read` return under each fault. A write has no reply to corrupt. */
+const CORRUPT_REPLIES = {
+  cut: { list: sampleAccessories().map(({ id, name }) => ({ id, name })), value: undefined },
+  oversized: { list: Array(10_001).fill(sampleAccessories()[0]), value: '9'.repeat(1_000_000) },
+  malformed: { list: '[{', value: { value: 1 } },
+};
+
+describeContract('Apple Home with corrupt replies', {
+  faults: Object.keys(CORRUPT_REPLIES),
+  start: () => {
+    const homeKit = standInHomeKit(sampleAccessories(), () => ({ authorized: true }));
+    let replies;
+    return {
+      definition: appleHomeDriver({
+        ...homeKit,
+        listAccessories: async () => (replies ? replies.list : homeKit.listAccessories()),
+        read: async (id) => (replies ? replies.value : homeKit.read(id)),
+      }),
+      input: {},
+      inflict: (fault) => void (replies = CORRUPT_REPLIES[fault]),
+      openCount: homeKit.openCount,
+    };
+  },
+});
+
 describe('Apple Home', () => {
   withFakeTime();
 

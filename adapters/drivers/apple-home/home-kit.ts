@@ -2,8 +2,13 @@ import { z } from 'zod';
 
 import { DriverFailure, type FailureCode } from '@/services/driver-failure';
 
+import { readReply } from '../../network/http';
 import { asFields } from '../../network/loose';
 
+/** Far above any real home. It bounds the validation that runs on the JavaScript thread at every check. */
+const MAX_ACCESSORY_COUNT = 10_000;
+
+const accessoryListSchema = z.array(z.unknown()).max(MAX_ACCESSORY_COUNT);
 const measure = z.number().optional().catch(undefined);
 
 const characteristicSchema = z.object({
@@ -52,7 +57,7 @@ export type HomeKit = {
   /** Prompts the first time, and waits until the homes have loaded. */
   requestAccess(): Promise<boolean>;
   listAccessories(): Promise<unknown>;
-  read(characteristicId: string): Promise<number | null>;
+  read(characteristicId: string): Promise<unknown>;
   write(characteristicId: string, value: number): Promise<void>;
   /** Replaces the characteristics that `onValue` tells of. */
   observe(characteristicIds: string[]): Promise<void>;
@@ -76,7 +81,15 @@ export function throwNamed(cause: unknown): never {
 /** An accessory that cannot be read is left out, and spoils no other. */
 export async function loadAccessories(homeKit: HomeKit): Promise<Accessory[]> {
   if (!(await homeKit.requestAccess())) throw new DriverFailure('permission');
-  const listed = await homeKit.listAccessories();
-  if (!Array.isArray(listed)) throw new DriverFailure('badReply');
-  return listed.flatMap((each) => accessorySchema.safeParse(each).data ?? []);
+  const listed = readReply(accessoryListSchema, await homeKit.listAccessories());
+  const accessories = listed.flatMap((each) => accessorySchema.safeParse(each).data ?? []);
+  // A list with no valid entry is a faulty reply, not an empty home.
+  if (listed.length > 0 && accessories.length === 0) throw new DriverFailure('badReply');
+  return accessories;
+}
+
+export async function readCharacteristic(homeKit: HomeKit, characteristicId: string): Promise<number | null> {
+  const value = await homeKit.read(characteristicId).catch(throwNamed);
+  if (value !== null && typeof value !== 'number') throw new DriverFailure('badReply');
+  return value;
 }

@@ -2,7 +2,7 @@ import type { Wish } from '@/domain/devices/wish';
 import { DriverFailure } from '@/services/driver-failure';
 
 import { type HomeDevice, homeDevicesOf } from './devices';
-import { type Characteristic, type HomeKit, loadAccessories, throwNamed } from './home-kit';
+import { type Characteristic, type HomeKit, loadAccessories, readCharacteristic, throwNamed } from './home-kit';
 
 /** The home's devices, with every value that was read, written or pushed laid over the phone's old copies. */
 export type LiveHome = {
@@ -50,7 +50,7 @@ export function createLiveHome(homeKit: HomeKit): LiveHome {
     return withHeard(device);
   }
 
-  const readOne = async (id: string): Promise<void> => note(id, await homeKit.read(id).catch(throwNamed));
+  const readOne = async (id: string): Promise<void> => note(id, await readCharacteristic(homeKit, id));
 
   return {
     load,
