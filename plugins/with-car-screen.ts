@@ -1,7 +1,9 @@
 import {
   AndroidConfig,
+  CodeGenerator,
   type ConfigPlugin,
   withAndroidManifest,
+  withAppDelegate,
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
@@ -11,6 +13,7 @@ import {
 import { releaseSettings } from '../adapters/release-settings';
 
 const CAR_SERVICE = 'com.margelo.nitro.swe.iternio.reactnativeautoplay.AndroidAutoService';
+const CAR_SCENE_ROLE = 'CPTemplateApplicationSceneSessionRoleApplication';
 
 const withIotCategory: ConfigPlugin = (config) =>
   withGradleProperties(config, (mod) => {
@@ -46,7 +49,7 @@ const withCarPlayScene: ConfigPlugin = (config) =>
       UIApplicationSupportsMultipleScenes: true,
       UISceneConfigurations: {
         ...phone.UISceneConfigurations,
-        CPTemplateApplicationSceneSessionRoleApplication: [
+        [CAR_SCENE_ROLE]: [
           {
             UISceneClassName: 'CPTemplateApplicationScene',
             UISceneConfigurationName: 'CarPlayHeadUnit',
@@ -58,11 +61,40 @@ const withCarPlayScene: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** `initializeReactHost` does nothing when React Native is already running, and a later window reuses its host. */
+const CAR_SCENE_OBSERVER = `\
+    _ = NotificationCenter.default.addObserver(
+      forName: UIScene.willConnectNotification, object: nil, queue: .main
+    ) { notification in
+      let scene = notification.object as? UIScene
+      MainActor.assumeIsolated {
+        guard scene?.session.role.rawValue == "${CAR_SCENE_ROLE}" else { return }
+        factory.rootViewFactory.initializeReactHost(
+          launchOptions: nil,
+          bundleConfiguration: factory.bundleConfiguration,
+          devMenuConfiguration: RCTDevMenuConfiguration.default())
+      }
+    }`;
+
+/** Expo starts React Native with the phone's window, which does not exist when the car launches the app. */
+const withCarPlayLaunch: ConfigPlugin = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: CAR_SCENE_OBSERVER,
+      tag: 'carplay-launch',
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions:/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return mod;
+  });
+
 const withCarScreen: ConfigPlugin = (config) =>
   withPlugins(config, [
     withIotCategory,
     withoutLocationService,
-    ...(releaseSettings.carPlay ? [withCarPlayEntitlement, withCarPlayScene] : []),
+    ...(releaseSettings.carPlay ? [withCarPlayEntitlement, withCarPlayScene, withCarPlayLaunch] : []),
   ]);
 
 export default withCarScreen;

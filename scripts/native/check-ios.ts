@@ -9,7 +9,7 @@ import type { Project } from './prebuild';
 
 const when = <T>(condition: unknown, value: T): T[] => (condition ? [value] : []);
 
-export function checkIos({ read, linkedPackages }: Project, settings: ReleaseSettings): void {
+export function checkIos({ read, linkedPackages, resolveExpoPods }: Project, settings: ReleaseSettings): void {
   const { appleHome, carPlay, syncUrl, iosBundleId } = settings;
   const info = plist.parse(read('ios/Domaplan/Info.plist'));
   const entitlements = plist.parse(read('ios/Domaplan/Domaplan.entitlements'));
@@ -60,13 +60,14 @@ export function checkIos({ read, linkedPackages }: Project, settings: ReleaseSet
     'UIWindowSceneSessionRoleApplication',
     ...when(carPlay, 'CPTemplateApplicationSceneSessionRoleApplication'),
   ]);
+  check(
+    'iOS starts React Native for the car scene only with CarPlay',
+    read('ios/Domaplan/AppDelegate.swift').includes('initializeReactHost('),
+    carPlay,
+  );
   check('iOS leaves Google sign-in out', 'react-native-nitro-google-signin' in linked, false);
   check('iOS links the car library only with CarPlay', '@iternio/react-native-auto-play' in linked, carPlay);
-  check(
-    'iOS links HomeKit only with Apple Home',
-    'home-kit' in linked && !read('ios/Podfile').includes("exclude: ['home-kit']"),
-    appleHome,
-  );
+  check('iOS links HomeKit only with Apple Home', resolveExpoPods().includes('DomaplanHomeKit'), appleHome);
   check(
     'iOS ships its privacy manifest',
     xcodeProject.includes('PrivacyInfo.xcprivacy') && privacy.NSPrivacyTracking === false,

@@ -13,11 +13,19 @@ export type Project = {
   read(file: string): string;
   /** The folder of each package whose native code the build takes in, by name. */
   linkedPackages(platform: 'ios' | 'android'): Record<string, string>;
+  /** The pods of Expo modules, as `use_expo_modules!` resolves them with the Podfile's `exclude` option. */
+  resolveExpoPods(): string[];
 };
 
+/** The command-line arguments that Expo's CocoaPods script derives from `use_expo_modules!(exclude: [...])`. */
+function parseExcludeOption(podfile: string): string[] {
+  const packageNames = /use_expo_modules!\(exclude: \[(.+)]\)/.exec(podfile)?.[1]?.match(/[^', ]+/g);
+  return packageNames ? ['--exclude', ...packageNames] : [];
+}
+
 function openProject(folder: string, variables: Record<string, string>): Project {
-  function autolinking<T>(command: string, platform: string): T {
-    const args = [require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json'];
+  function autolinking<T>(command: string, platform: string, options: string[] = []): T {
+    const args = [require.resolve('expo/bin/autolinking'), command, '--platform', platform, ...options, '--json'];
     return JSON.parse(
       execFileSync(process.execPath, args, { cwd: folder, env: { ...process.env, ...variables }, encoding: 'utf8' }),
     ) as T;
@@ -36,6 +44,11 @@ function openProject(folder: string, variables: Record<string, string>): Project
         ...Object.entries(modules).map(([name, module]) => [name, module.path]),
         ...Object.entries(dependencies).map(([name, { root }]) => [name, root]),
       ]);
+    },
+    resolveExpoPods: () => {
+      const options = parseExcludeOption(readFileSync(path.join(folder, 'ios/Podfile'), 'utf8'));
+      const { modules } = autolinking<{ modules: { pods: { podName: string }[] }[] }>('resolve', 'apple', options);
+      return modules.flatMap(({ pods }) => pods.map(({ podName }) => podName));
     },
   };
 }
