@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { LOCAL_DOMAINS } from './adapters/network/local-domains';
 import type { ServiceType } from './adapters/network/network';
 import { releaseSettings } from './adapters/release-settings';
 import { version } from './package.json';
@@ -19,8 +20,6 @@ const BONJOUR_SERVICES: Record<ServiceType, string> = {
   http: '_http._tcp',
 };
 
-/** The names that adapters/network takes as local, beyond the IP addresses and `.local` names that iOS does. */
-const LOCAL_DOMAINS = ['lan', 'home', 'home.arpa', 'internal', 'localdomain'];
 const PLAIN_HTTP = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
 
 const config: ExpoConfig = {

@@ -2,10 +2,10 @@ import ipaddr from 'ipaddr.js';
 
 import { DriverFailure } from '@/services/driver-failure';
 
+import { LOCAL_DOMAINS } from './local-domains';
+
 const LONGEST_ADDRESS = 2_000;
 const LOCAL_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal'];
-/** A bare name, or one under a suffix that the public DNS does not have. */
-const LOCAL_NAME = /^[^.]+$|\.(local|localhost|localdomain|lan|home|home\.arpa|internal)\.?$/;
 const HOST_NAME = /^[\w-]+(\.[\w-]+)*\.?$|^\[.+]$/;
 const PARTS = /^(?:([a-z][a-z\d+.-]*):\/+)?([^/?#]*@)?([^/?#]*)(.*)$/is;
 const SCHEMES = new Map([
@@ -22,9 +22,15 @@ type AddressOptions = {
   field?: string;
 };
 
+function isLocalName(hostname: string): boolean {
+  const isSingleLabel = /^[^.]+$/.test(hostname);
+  const withoutRootDot = hostname.replace(/\.$/, '');
+  return isSingleLabel || LOCAL_DOMAINS.some((domain) => withoutRootDot.endsWith(`.${domain}`));
+}
+
 export function isLocalHost(hostname: string): boolean {
   const bare = hostname.replace(/^\[|]$/g, '');
-  return ipaddr.isValid(bare) ? LOCAL_RANGES.includes(ipaddr.process(bare).range()) : LOCAL_NAME.test(bare);
+  return ipaddr.isValid(bare) ? LOCAL_RANGES.includes(ipaddr.process(bare).range()) : isLocalName(bare);
 }
 
 /** Unencrypted traffic stays in the home. Android allows it app-wide, so this is where the rule is kept. */
