@@ -1,8 +1,8 @@
 import { button, control, stored } from './app';
+import { starting } from './words';
 
-export const startingWith = (words) => new RegExp(`^${words}`);
-export const pick = (page, words) => button(page, startingWith(words)).first().tap();
-export const tickBox = (page, name) => control(page, 'checkbox', startingWith(`${name},`));
+export const pick = (page, words) => button(page, starting(words)).first().tap();
+export const tickBox = (page, name) => control(page, 'checkbox', starting(`${name},`));
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 export const storedDevice = async (page, name) => (await stored(page, 'devices')).find((each) => each.name === name);

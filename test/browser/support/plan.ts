@@ -1,16 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { sheet } from './app';
+import { escapeRegExp } from './patterns';
 import { centreOf, fingers } from './touch';
-
-const escaped = (name) => name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+import { starting } from './words';
 
 export const planArea = (page) => page.getByTestId('plan-markers').filter({ visible: true });
 export const markers = (page) => planArea(page).getByRole('button');
 
 /** The marker of the device with this name, alone or merged with others. */
 export const marker = (page, name) =>
-  planArea(page).getByRole('button', { name: new RegExp(`(^|[:,] )${escaped(name)}(,|…|$)`) });
+  planArea(page).getByRole('button', { name: new RegExp(`(^|[:,] )${escapeRegExp(name)}(,|…|$)`) });
 
 /** Where a marker is once the view has come to rest. */
 export async function restingCentre(locator) {
@@ -47,5 +47,5 @@ export async function tapMarker(page, name) {
   await (await fingers(page)).tap(at);
   if (!isMerged) return;
   const list = sheet(page).or(page.getByRole('complementary'));
-  await list.getByRole('button', { name: new RegExp(`^${escaped(name)},`) }).tap();
+  await list.getByRole('button', { name: starting(`${name},`) }).tap();
 }

@@ -2,6 +2,8 @@ import { createInstance } from 'i18next';
 
 import { TRANSLATIONS } from '@/translations';
 
+import { escapeRegExp } from './patterns';
+
 /** The app's own `t`, for tests that run in any language. */
 export const wordsIn = (language) =>
   createInstance(
@@ -9,4 +11,4 @@ export const wordsIn = (language) =>
     () => {},
   ).t;
 
-export const starting = (words) => new RegExp(`^${words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+export const starting = (prefix) => new RegExp(`^${escapeRegExp(prefix)}`);
