@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@shopify',
   '@gorhom',
   '@iternio',
+  '@noble',
   'uniwind',
   'jose',
   'polylabel',

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { z } from 'zod';
 
 import { DriverFailure, type FailureCode, toDriverFailure, withDeadline } from '@/services/driver-failure';

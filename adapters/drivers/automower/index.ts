@@ -1,6 +1,6 @@
 import { mdiRobotMower } from '@mdi/js';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { DriverDefinition } from '@/services/device-driver';
 import { DriverFailure } from '@/services/driver-failure';
@@ -41,7 +41,7 @@ export function automowerDriver(network: Network): DriverDefinition {
         const fleet = fleetOf(login);
         const tokens = createTokens(network, login, async (renewed) => void (login = renewed));
         await fleet.load(createApi(network, tokens, fleet.pace), signal);
-        const key = bytesToHex(sha256(login.key)).slice(0, 16);
+        const key = bytesToHex(sha256(utf8ToBytes(login.key))).slice(0, 16);
         return { key, name: TEXTS.title.en, settings: {}, secret: JSON.stringify(login) };
       }),
     open: ({ settings, secret }, save) => {

@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 
 import { OBJECT_TYPES } from './objects';

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { OBJECT_TYPES, type ObjectType, VARIABLE_SIZES } from './objects';
 

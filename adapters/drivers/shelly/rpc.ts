@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
 import { DriverFailure } from '@/services/driver-failure';
@@ -32,7 +32,7 @@ export type Call = (method: string, params?: Fields) => Promise<unknown>;
 /** `id` names the model and holds the MAC address. It is in lower case. */
 export type Rpc = { channel: Channel; call: Call; id: string; name: string };
 
-const hash = (...parts: unknown[]): string => bytesToHex(sha256(parts.join(':')));
+const hash = (...parts: unknown[]): string => bytesToHex(sha256(utf8ToBytes(parts.join(':'))));
 
 function prove({ realm, nonce, nc }: Challenge, password: string): Fields {
   const cnonce = Math.floor(Math.random() * 2 ** 31);

@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 
 import type { Radio, RadioListener, RadioState } from '../../../adapters/drivers/bthome/radio';
 

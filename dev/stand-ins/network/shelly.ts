@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { asFields, type Fields } from '../../../adapters/network/loose';
 import type { Socket } from '../../../adapters/network/network';
@@ -54,7 +54,7 @@ function netEnergies({ ts, end_ts: end }: Fields): Fields {
 }
 
 function isSigned({ nonce, nc, cnonce, response }: Fields, realm: unknown, password: string): boolean {
-  const hash = (text: string): string => bytesToHex(sha256(text));
+  const hash = (text: string): string => bytesToHex(sha256(utf8ToBytes(text)));
   const [login, request] = [hash(`admin:${realm}:${password}`), hash('dummy_method:dummy_uri')];
   return response === hash(`${login}:${nonce}:${nc}:${cnonce}:auth:${request}`);
 }

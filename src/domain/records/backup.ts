@@ -1,6 +1,6 @@
 import { type BackupSummary, envelopeSchema, SCHEMA_VERSION } from '@domaplan/records';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
 import type { HomeView } from './home-view';
@@ -25,7 +25,7 @@ export type BackupContent = Pick<BackupPayload, 'propertyId' | 'records'>;
 
 function checksumOf({ propertyId, records }: BackupContent): string {
   const rows = records.map(({ type, id, schema, data }) => [type, id, schema, data]);
-  return bytesToHex(sha256(JSON.stringify([propertyId, rows])));
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify([propertyId, rows]))));
 }
 
 /** A later release's records are taken on trust; this release's own must read. */

@@ -1,6 +1,6 @@
-import { hmac } from '@noble/hashes/hmac';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Base64 } from 'js-base64';
 import { z } from 'zod';
 
@@ -27,7 +27,7 @@ export function needsScreen({ action }: WidgetPress): boolean {
 }
 
 function signed(payload: string, secret: string): string {
-  return `${PREFIX}${payload}/${bytesToHex(hmac(sha256, secret, payload))}`;
+  return `${PREFIX}${payload}/${bytesToHex(hmac(sha256, utf8ToBytes(secret), utf8ToBytes(payload)))}`;
 }
 
 /** Any app or web page can open a `domaplan://` link, so a widget's is signed. One that leaks is good for that press alone. */
