@@ -61,10 +61,11 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    // Expo applies the first plugin last, so these three see what the libraries' plugins have written.
+    // Expo applies the first plugin last, so these four see what the libraries' plugins have written.
     './plugins/with-apple-capabilities.ts',
     './plugins/with-car-screen.ts',
     './plugins/with-fewest-permissions.ts',
+    './plugins/with-widget-translations.ts',
     // Android allows plain HTTP for the whole app or not at all; adapters/network keeps it to local addresses.
     ['expo-build-properties', { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } }],
     [

@@ -1,4 +1,5 @@
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/lib/languages';
 
@@ -9,7 +10,14 @@ import type { Project } from './prebuild';
 
 const when = <T>(condition: unknown, value: T): T[] => (condition ? [value] : []);
 
-export function checkIos({ read, linkedPackages, resolveExpoPods }: Project, settings: ReleaseSettings): void {
+function countWidgetResources(projectRoot: string): number {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectRoot);
+  const [, { buildPhases }] = IOSConfig.Target.findNativeTargetByName(project, 'ExpoWidgetsTarget');
+  const resourcePhases = project.hash.project.objects.PBXResourcesBuildPhase;
+  return buildPhases.flatMap(({ value }: { value: string }) => resourcePhases[value]?.files ?? []).length;
+}
+
+export function checkIos({ read, pathOf, linkedPackages, resolveExpoPods }: Project, settings: ReleaseSettings): void {
   const { appleHome, carPlay, syncUrl, iosBundleId } = settings;
   const info = plist.parse(read('ios/Domaplan/Info.plist'));
   const entitlements = plist.parse(read('ios/Domaplan/Domaplan.entitlements'));
@@ -51,6 +59,12 @@ export function checkIos({ read, linkedPackages, resolveExpoPods }: Project, set
     'iOS has the medium and the large widget',
     read(`ios/ExpoWidgetsTarget/${IOS_WIDGET}.swift`).includes('[.systemMedium, .systemLarge]'),
   );
+  check(
+    'iOS describes the widget in five languages',
+    new Set(LANGUAGES.map((language) => read(`ios/ExpoWidgetsTarget/${language}.lproj/Localizable.strings`))).size,
+    LANGUAGES.length,
+  );
+  check('iOS bundles those descriptions with the widget', countWidgetResources(pathOf('.')), LANGUAGES.length);
   check(
     'iOS shares its app group with the widget',
     [...entitlements[groups], ...widgetEntitlements[groups]],
