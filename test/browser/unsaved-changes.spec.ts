@@ -1,4 +1,5 @@
 import { button, control, launchWith, stored } from './support/app';
+import { field, pick } from './support/pairing';
 import { expect, test } from './support/test';
 import { centreOf, fingers } from './support/touch';
 
@@ -36,4 +37,16 @@ test('Discard after a backdrop tap closes the sheet without saving', async ({ pa
 
   await expect(getRenameSheet(page)).toHaveCount(0);
   expect((await stored(page, 'property')).name).toBe('Villa Aurora');
+});
+
+test('leaving the pairing route with a typed sign-in asks for confirmation', async ({ page }) => {
+  await launchWith(page, { devices: [] }, '/devices');
+  await expect(control(page, 'heading', 'No devices yet')).toBeVisible();
+  await button(page, 'Add device').tap();
+  await pick(page, 'Local network');
+  await pick(page, 'Home Assistant');
+  await field(page, 'Access token').fill('typed-token');
+  await page.goBack();
+  await answerConfirmation(page, 'Keep editing');
+  await expect(field(page, 'Access token')).toHaveValue('typed-token');
 });

@@ -10,7 +10,8 @@ export function useLeaveGuard(isDirty: boolean): () => void {
   const navigation = useAppNavigation();
   const isSaved = useRef(false);
   usePreventRemove(isDirty, ({ data }) => {
-    if (isSaved.current) return navigation.dispatch(data.action);
+    // A screen replaces itself only to continue after saving.
+    if (isSaved.current || data.action.type === 'REPLACE') return navigation.dispatch(data.action);
     void confirmDiscard().then((agreed) => agreed && navigation.dispatch(data.action));
   });
   return () => {
