@@ -5,8 +5,15 @@ export const GAP = 12;
 export const RAIL_WIDTH = 232;
 export const TAB_BAR_HEIGHT = 66;
 
+const TABLET_MIN_SIDE = 700;
 const WIDE_FROM = 900;
 const TWO_COLUMNS_MIN_WIDTH = 1000;
+
+/** Whether the window is tablet-sized, in either orientation. */
+export function useIsTablet(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= TABLET_MIN_SIDE;
+}
 
 /** Whether the window has room for the rail, and for controls beside the plan. */
 export function useIsWide(): boolean {

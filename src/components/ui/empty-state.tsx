@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsTablet } from '@/lib/layout';
 import type { ColorRole } from '@/lib/theme/palette';
 
 import { Illustration, type IllustrationName } from '../illustrations/illustration';
 import { HaloDisc } from './disc';
 import { Text } from './text';
-
-const LARGE_ILLUSTRATION_MIN_SIDE = 700;
 
 /** An illustration for a screen that has no content yet, and an icon for an error or an empty result. */
 type Graphic = { illustration: IllustrationName } | { icon: string; tint?: ColorRole };
@@ -21,12 +20,11 @@ type EmptyStateProps = Graphic & {
 
 /** For empty, locked and error states alike. */
 export function EmptyState({ title, message, children, ...graphic }: EmptyStateProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLarge = Math.min(width, height) >= LARGE_ILLUSTRATION_MIN_SIDE;
+  const isTablet = useIsTablet();
   return (
     <View className="w-full max-w-[420px] items-center gap-2 self-center px-6 py-12">
       {'illustration' in graphic ? (
-        <Illustration name={graphic.illustration} className={isLarge ? 'mt-8 h-60' : undefined} />
+        <Illustration name={graphic.illustration} className={isTablet ? 'mt-8 h-60' : undefined} />
       ) : (
         <HaloDisc icon={graphic.icon} tint={graphic.tint ?? 'accent'} />
       )}

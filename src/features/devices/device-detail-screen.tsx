@@ -52,7 +52,8 @@ export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDet
   const { t } = useTranslation();
   const { deviceId } = route.params;
   const described = useDescribed(deviceId);
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width >= TWO_COLUMNS_FROM && width > height;
   if (!described) return <GoneScreen list="Devices" />;
   const { device } = described;
   const column = hasTwoColumns ? 'flex-1 gap-3' : 'gap-3';
@@ -65,7 +66,7 @@ export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDet
       <ScreenScroll key={deviceId} className={hasTwoColumns ? 'max-w-[1200px] flex-row items-start gap-4' : 'gap-3'}>
         <View className={column}>
           <DetailLead {...described} />
-          {hasTwoColumns && <PlaceCard device={device} isTall />}
+          {hasTwoColumns && <PlaceCard device={device} />}
         </View>
         <View className={column}>
           <StatusAndControls {...described} />

@@ -7,19 +7,19 @@ import { View } from 'react-native';
 import { PlanPreview } from '@/components/plan/plan-preview';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/rows';
+import { useIsTablet } from '@/lib/layout';
 import { showTab, useAppNavigation } from '@/lib/navigation';
 
-type PlaceCardProps = { device: Device; isTall?: boolean };
-
-export const PlaceCard = memo(function PlaceCard({ device, isTall }: PlaceCardProps): ReactElement {
+export const PlaceCard = memo(function PlaceCard({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
   const deviceId = device.id;
   return (
     <Card className="overflow-hidden p-0">
       {device.position ? (
         <>
-          <View className={isTall ? 'h-64' : 'h-44'}>
+          <View className={isTablet ? 'h-64' : 'h-44'}>
             <PlanPreview focusDeviceId={deviceId} />
           </View>
           <Row
