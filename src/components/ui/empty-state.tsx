@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { useIsTablet } from '@/lib/layout';
 import type { ColorRole } from '@/lib/theme/palette';
@@ -16,13 +17,14 @@ type EmptyStateProps = Graphic & {
   message?: string;
   /** The buttons for what to do next. */
   children?: ReactNode;
+  className?: string;
 };
 
 /** For empty, locked and error states alike. */
-export function EmptyState({ title, message, children, ...graphic }: EmptyStateProps): ReactElement {
+export function EmptyState({ title, message, children, className, ...graphic }: EmptyStateProps): ReactElement {
   const isTablet = useIsTablet();
   return (
-    <View className="w-full max-w-[420px] items-center gap-2 self-center px-6 py-12">
+    <View className={twMerge('w-full max-w-[420px] items-center gap-2 self-center px-6 py-12', className)}>
       {'illustration' in graphic ? (
         <Illustration name={graphic.illustration} className={isTablet ? 'mt-8 h-60' : undefined} />
       ) : (

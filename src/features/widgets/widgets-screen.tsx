@@ -7,7 +7,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { useAddDevice } from '@/components/devices/use-add-device';
 import { PremiumOffer } from '@/components/premium/premium-offer';
-import { usePremiumGate } from '@/components/premium/use-premium';
+import { useAllows, usePremiumGate } from '@/components/premium/use-premium';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RoundButton } from '@/components/ui/round-button';
@@ -45,8 +45,14 @@ function Directions(): ReactElement {
 function NothingToControl(): ReactElement {
   const { t } = useTranslation();
   const addDevice = useAddDevice();
+  const isBelowOffer = !useAllows('widgets');
   return (
-    <EmptyState illustration="widget" title={t('widgets.noDevices.title')} message={t('widgets.noDevices.message')}>
+    <EmptyState
+      illustration="widget"
+      className={isBelowOffer ? 'py-0' : undefined}
+      title={t('widgets.noDevices.title')}
+      message={t('widgets.noDevices.message')}
+    >
       <Button icon={mdiPlus} label={t('common.addDevice')} onPress={addDevice} />
     </EmptyState>
   );
