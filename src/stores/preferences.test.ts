@@ -18,7 +18,11 @@ function createFixture() {
     activity: createEmitter(),
     systemLanguages: () => ['nl', 'fr'],
   };
-  const homes = createHomes(services, { ...createEmitter(), isAwake: () => false });
+  const homes = createHomes(services, {
+    ...createEmitter(),
+    isAwake: () => false,
+    onSuspend: createEmitter().subscribe,
+  });
   const writeSetting = (homeName, id, value) =>
     homes.state.getState()[homeName].records.apply([{ type: 'setting', id, fields: { value } }]);
   return { homes, writeSetting, preferences: createPreferences(homes, services) };
