@@ -188,6 +188,9 @@ test('a real home, in French and by touch: drawn, filled, changed, shared and re
     await tab(page, t('shell.sections.Settings')).tap();
     await press(page, t('sync.backups.title'));
     await signInWith(page, t('sync.turnOn'));
+    // The first sync uploads every record, which could delay the backup past the assertion's timeout.
+    await button(page, t('sync.backups.create')).waitFor();
+    await syncNow(page);
     await press(page, t('sync.backups.create'));
     await expect(button(page, /70 appareils/)).toBeVisible();
     await press(page, t('common.back'));
