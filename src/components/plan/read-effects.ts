@@ -1,46 +1,63 @@
 import type { Point } from '@domaplan/records';
 
+import type { DeviceValues } from '@/domain/devices/capabilities';
 import { containsPoint } from '@/domain/geometry';
-import { glowsOf, type Lamp } from '@/domain/plan/glow';
+import { type ComputeGlows, prepareGlows } from '@/domain/plan/glow';
 import type { Occupancy } from '@/domain/plan/markers';
-import type { Ring } from '@/domain/plan/scene';
+import type { PlacedDevice, Ring } from '@/domain/plan/scene';
 import { surveyOf } from '@/domain/plan/survey';
 
 import type { Lighting } from './paint/effects';
 import { type PlanSource, type Reader, readerByGroup } from './reader';
 
-/** What the devices of one room or zone do to the ground around them. */
+/** The glows and irrigation sprays of one room or zone. */
 export type Effects = { lightings: Lighting[]; sprays: Point[] };
 
-/** A lamp that no room holds in lights about this much. */
-const OPEN_SQUARE_METRES = 20;
+/** Lamps whose glows are clipped to `walls`, or are unclipped where `walls` is null. */
+type LampGroup = { walls: Ring | null; computeGlows: ComputeGlows };
 
-function lightingOf(lamps: readonly Lamp[], walls: Ring | null, squareMetres = OPEN_SQUARE_METRES): Lighting[] {
-  return lamps.length > 0 ? [{ walls, glows: glowsOf(lamps, squareMetres) }] : [];
+type EffectSources = { devices: readonly PlacedDevice[]; lampGroups: LampGroup[] };
+
+/** The room area that is assumed for a lamp outside every room. */
+const DEFAULT_SQUARE_METRES = 20;
+
+function groupLamps({ area, devices }: Occupancy, outline: Ring): LampGroup[] {
+  const lamps = devices.filter(({ kind }) => kind === 'light');
+  if (area && !('type' in area)) {
+    return [{ walls: area.polygon, computeGlows: prepareGlows(lamps, surveyOf(area.polygon).squareMetres) }];
+  }
+  const indoorLamps = lamps.filter(({ position }) => containsPoint(outline, position));
+  const outdoorLamps = lamps.filter(({ position }) => !containsPoint(outline, position));
+  return [
+    { walls: outline, computeGlows: prepareGlows(indoorLamps, DEFAULT_SQUARE_METRES) },
+    { walls: null, computeGlows: prepareGlows(outdoorLamps, DEFAULT_SQUARE_METRES) },
+  ];
 }
 
-function effectsOf({ area, devices }: Occupancy, { scene, liveOf, drafting }: PlanSource): Effects {
-  const lamps: Lamp[] = [];
+function computeEffects({ devices, lampGroups }: EffectSources, liveOf: PlanSource['liveOf']): Effects {
+  const litValues = new Map<string, DeviceValues>();
   const sprays: Point[] = [];
-  for (const { id, kind, position } of drafting ? [] : devices) {
+  for (const { id, kind, position } of devices) {
     const { status, values } = liveOf(id);
     if (status !== 'online' || !values.on) continue;
     if (kind === 'irrigation') sprays.push(position);
-    if (kind === 'light') lamps.push({ x: position.x, y: position.y, values });
+    if (kind === 'light') litValues.set(id, values);
   }
-  if (area && !('type' in area)) {
-    return { sprays, lightings: lightingOf(lamps, area.polygon, surveyOf(area.polygon).squareMetres) };
-  }
-  const indoors = lamps.filter((lamp) => containsPoint(scene.outline, lamp));
-  const outdoors = lamps.filter((lamp) => !containsPoint(scene.outline, lamp));
-  return { sprays, lightings: [...lightingOf(indoors, scene.outline), ...lightingOf(outdoors, null)] };
+  const lightings = lampGroups
+    .map(({ walls, computeGlows }) => ({ walls, glows: computeGlows(litValues) }))
+    .filter(({ glows }) => glows.length > 0);
+  return { lightings, sprays };
 }
 
-/** A change costs only the room that it happens in. */
-export function effectsReader(source: PlanSource): Reader<readonly Effects[]> {
+/** A state change recomputes only the room or zone of its device. */
+export function createEffectsReader({ scene, occupancies, liveOf, drafting }: PlanSource): Reader<readonly Effects[]> {
+  const sources = (drafting ? [] : occupancies).map((occupancy) => ({
+    devices: occupancy.devices,
+    lampGroups: groupLamps(occupancy, scene.outline),
+  }));
   return readerByGroup(
-    source.occupancies,
+    sources,
     ({ devices }) => devices,
-    (occupancy) => effectsOf(occupancy, source),
+    (source) => computeEffects(source, liveOf),
   );
 }

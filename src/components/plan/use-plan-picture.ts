@@ -24,7 +24,7 @@ import type { Lettering } from './lettering';
 import { record } from './paint/brush';
 import { createPainter, type Drawing, recordAtScale } from './paint/painter';
 import { release } from './paint/release';
-import { effectsReader } from './read-effects';
+import { createEffectsReader } from './read-effects';
 import { type Marks, marksReader } from './read-marks';
 import type { Reader } from './reader';
 import type { PlanCamera } from './use-plan-camera';
@@ -94,7 +94,7 @@ export function usePlanPicture(
   useEffect(() => {
     if (!isFocused) return;
     const source = { scene, drafting, onlyKind, occupancies: occupanciesOf(scene), liveOf: states.get };
-    const readEffects = effectsReader(source);
+    const readEffects = createEffectsReader(source);
     const painter = createPainter({ scene, colors, drafting }, lettering, chosenId);
     let framed: { scale: number; readMarks: Reader<Marks> } | undefined;
 

@@ -4,29 +4,69 @@ import type { DeviceValues } from '@/domain/devices/capabilities';
 import { lampColor } from '@/domain/devices/hue';
 
 import { clamp } from './camera';
-import { gather } from './gather';
+import { gather, type Gathering } from './gather';
 
-export type Lamp = Point & { values: DeviceValues };
+export type Lamp = { id: string; position: Point };
 
-/** A pool of light: `radius` in metres, and `strength` from 0 to 1. */
+/** A radial gradient on the floor: `radius` in metres, and `strength` from 0 to 1. */
 export type Glow = Point & { color: string; radius: number; strength: number };
 
-/** More pools than this add nothing to see, and each costs the GPU most of the room. */
-const MOST_POOLS = 3;
+/** Takes the values of the lit lamps, by lamp id. */
+export type ComputeGlows = (litValues: ReadonlyMap<string, DeviceValues>) => Glow[];
 
-const levelOf = ({ values }: Lamp): number => (values.brightness ?? 100) / 100;
+/** Above this count, lamps share glows: each one costs the GPU a fill of most of the room. */
+const MAX_SEPARATE_GLOWS = 3;
+/** Merge distances as fractions of the glow radius, tried in order until few enough clusters remain. */
+const MERGE_FRACTIONS = [0.25, 0.5, 0.75];
 
-/** The light that the lit lamps of one room, of this many square metres, throw on its floor. */
-export function glowsOf(lamps: readonly Lamp[], squareMetres: number): Glow[] {
-  const reach = clamp(Math.sqrt(squareMetres) * 0.9, 2.2, 6);
-  let pools = lamps.map((lamp) => ({ x: lamp.x, y: lamp.y, members: [lamp] }));
-  // Lamps that are farther apart than their light reaches keep their own pools, however many they are.
-  for (const nearness of [0.25, 0.5, 0.75]) if (pools.length > MOST_POOLS) pools = gather(pools, reach * nearness);
-  const share = Math.min(pools.length, MOST_POOLS) ** -0.35;
-  return pools.map(({ x, y, members }) => {
-    const brightest = members.reduce((best, lamp) => (levelOf(lamp) > levelOf(best) ? lamp : best));
-    const level = levelOf(brightest);
-    const color = lampColor(brightest.values);
-    return { x, y, color, radius: reach * (0.65 + 0.35 * level), strength: (0.3 + 0.7 * level) * share };
-  });
+function getLevel({ brightness = 100 }: DeviceValues): number {
+  return brightness / 100;
+}
+
+function createCluster(lamp: Lamp): Gathering<Lamp> {
+  return { x: lamp.position.x, y: lamp.position.y, members: [lamp] };
+}
+
+function clusterLamps(lamps: readonly Lamp[], maxRadius: number): Gathering<Lamp>[] {
+  let clusters = lamps.map(createCluster);
+  for (const fraction of MERGE_FRACTIONS) {
+    if (clusters.length > MAX_SEPARATE_GLOWS) clusters = gather(clusters, maxRadius * fraction);
+  }
+  return clusters;
+}
+
+/**
+ * Prepares the glows of one room. Clusters depend on lamp positions and not on state, so switching one lamp of a lit
+ * cluster moves no glow and needs no redraw.
+ */
+export function prepareGlows(lamps: readonly Lamp[], squareMetres: number): ComputeGlows {
+  const maxRadius = clamp(Math.sqrt(squareMetres) * 0.9, 2.2, 6);
+  const clusters = clusterLamps(lamps, maxRadius);
+
+  return (litValues) => {
+    const isLit = ({ id }: Lamp): boolean => litValues.has(id);
+    const litLamps = lamps.filter(isLit);
+    const litClusters =
+      litLamps.length <= MAX_SEPARATE_GLOWS
+        ? litLamps.map(createCluster)
+        : clusters.filter(({ members }) => members.some(isLit));
+    const overlapFactor = Math.min(litClusters.length, MAX_SEPARATE_GLOWS) ** -0.35;
+
+    return litClusters.map((cluster) => {
+      const litMembers = cluster.members.filter(isLit);
+      const [firstLit, secondLit] = litMembers;
+      const { x, y } = firstLit && !secondLit ? firstLit.position : cluster;
+      const brightest = litMembers
+        .flatMap(({ id }) => litValues.get(id) ?? [])
+        .reduce((best, values) => (getLevel(values) > getLevel(best) ? values : best));
+      const level = getLevel(brightest);
+      return {
+        x,
+        y,
+        color: lampColor(brightest),
+        radius: maxRadius * (0.65 + 0.35 * level),
+        strength: (0.3 + 0.7 * level) * overlapFactor,
+      };
+    });
+  };
 }
