@@ -7,11 +7,12 @@ import type { Lettering } from '../lettering';
 import type { Effects } from '../read-effects';
 import type { Marks } from '../read-marks';
 import { record } from './brush';
-import { drawLight, drawSpray } from './effects';
+import { drawLight, drawSpray, type Lighting } from './effects';
 import { drawChosenArea, drawFloors, drawGarden, drawWalls, type Sheet } from './grounds';
 import { reachFinder } from './reach';
 import { release } from './release';
-import { drawStamps, type Stamps, stampsOf } from './stamps';
+import { createStamps, drawStamps, type Stamps } from './stamps';
+import { createTextBlobCache } from './text-blobs';
 
 /** All that the UI thread needs to draw the plan at any scale near the one it was painted for. */
 export type Drawing = { world: SkPicture; stamps: Stamps; reach: Bounds };
@@ -40,24 +41,41 @@ function createLayer(): Layer {
 }
 
 export function createPainter(subject: Omit<Sheet, 'scale'>, lettering: Lettering, chosenId?: string): Painter {
-  const layers = { garden: createLayer(), floors: createLayer(), walls: createLayer(), world: createLayer() };
+  const layers = {
+    garden: createLayer(),
+    outdoorGlow: createLayer(),
+    floors: createLayer(),
+    indoorGlow: createLayer(),
+    walls: createLayer(),
+    world: createLayer(),
+  };
+  const textBlobs = createTextBlobCache();
   const chosenArea = [...subject.scene.rooms, ...subject.scene.zones].find(({ id }) => id === chosenId);
   const reachOf = reachFinder(subject.scene);
   let last: { world: SkPicture; stamps: Stamps; marks: Marks } | undefined;
 
   function drawWorld(canvas: SkCanvas, sheet: Sheet, effects: readonly Effects[]): void {
-    const still = (layer: Layer, draw: typeof drawGarden): void =>
-      canvas.drawPicture(layer.recordFor([sheet.scale], (own) => draw(own, sheet)));
+    const drawStaticLayer = (layer: Layer, draw: typeof drawGarden): void =>
+      canvas.drawPicture(layer.recordFor([sheet.scale], (layerCanvas) => draw(layerCanvas, sheet)));
+    const drawGlowLayer = (layer: Layer, lightings: Lighting[]): void =>
+      canvas.drawPicture(layer.recordFor(lightings, (layerCanvas) => drawLight(layerCanvas, lightings)));
     const lightings = effects.flatMap((each) => each.lightings);
     const outdoors = lightings.filter(({ walls }) => walls === null);
     const indoors = lightings.filter(({ walls }) => walls !== null);
-    still(layers.garden, drawGarden);
-    drawLight(canvas, outdoors);
-    still(layers.floors, drawFloors);
-    drawLight(canvas, indoors);
+    drawStaticLayer(layers.garden, drawGarden);
+    drawGlowLayer(layers.outdoorGlow, outdoors);
+    drawStaticLayer(layers.floors, drawFloors);
+    drawGlowLayer(layers.indoorGlow, indoors);
     for (const { sprays } of effects) sprays.forEach((spray) => drawSpray(canvas, spray, sheet));
-    still(layers.walls, drawWalls);
+    drawStaticLayer(layers.walls, drawWalls);
     if (chosenArea) drawChosenArea(canvas, chosenArea.polygon, sheet);
+  }
+
+  function getStamps(marks: Marks): Stamps {
+    if (last?.marks === marks) return last.stamps;
+    const stamps = createStamps(marks, { chosenId, lettering, colors: subject.colors, textBlobs });
+    textBlobs.evictUnused();
+    return stamps;
   }
 
   return {
@@ -66,11 +84,14 @@ export function createPainter(subject: Omit<Sheet, 'scale'>, lettering: Letterin
         drawWorld(canvas, { ...subject, scale }, effects),
       );
       if (last?.world === world && last.marks === marks) return null;
-      const stamps = last?.marks === marks ? last.stamps : stampsOf(marks, chosenId, lettering, subject.colors);
+      const stamps = getStamps(marks);
       last = { world, stamps, marks };
       return { world, stamps, reach: reachOf(scale, effects, marks) };
     },
-    dispose: () => Object.values(layers).forEach((layer) => layer.dispose()),
+    dispose: () => {
+      Object.values(layers).forEach((layer) => layer.dispose());
+      textBlobs.dispose();
+    },
   };
 }
 

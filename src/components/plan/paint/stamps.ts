@@ -1,5 +1,5 @@
 import type { Point } from '@domaplan/records';
-import type { SkCanvas, SkFont, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkTextBlob } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
 import type { Size } from '@/domain/plan/boxes';
@@ -10,6 +10,7 @@ import type { Lettering } from '../lettering';
 import type { Marks } from '../read-marks';
 import { ink } from './brush';
 import { glyphColor, SPRITE_PIXELS, spriteOf } from './sprites';
+import type { TextBlobCache } from './text-blobs';
 
 /** Pinned to a point of the plan, in metres, and set off from it in screen points. */
 type Pinned = Point & { dx: number; dy: number };
@@ -18,7 +19,7 @@ type Pinned = Point & { dx: number; dy: number };
 export type Stamps = {
   sprites: (Pinned & { image: SkImage })[];
   capsules: (Pinned & Size & { paint: SkPaint })[];
-  texts: (Pinned & { text: string; font: SkFont; paint: SkPaint })[];
+  texts: (Pinned & { blob: SkTextBlob; paint: SkPaint })[];
   spritePaint: SkPaint;
 };
 
@@ -39,15 +40,24 @@ export function labelColor({ area }: Label, { isDetail }: LabelLine, colors: Pla
   return isDetail ? colors.roomDetail : colors.ink;
 }
 
-export function stampsOf(marks: Marks, chosenId: string | undefined, lettering: Lettering, colors: PlanColors): Stamps {
+type StampOptions = {
+  chosenId: string | undefined;
+  lettering: Lettering;
+  colors: PlanColors;
+  textBlobs: TextBlobCache;
+};
+
+export function createStamps(marks: Marks, { chosenId, lettering, colors, textBlobs }: StampOptions): Stamps {
   const stamps: Stamps = { sprites: [], capsules: [], texts: [], spritePaint: ink(colors.white) };
   const { fonts, measure, canSpell } = lettering;
 
-  function write(text: string, style: TypeStyle, color: string, { x, y, dx, dy }: Pinned): void {
-    if (!fonts) return;
+  function addText(text: string, style: TypeStyle, color: string, { x, y, dx, dy }: Pinned): void {
+    // Skia returns no blob for empty text.
+    if (!fonts || text === '') return;
     const left = dx - measure(text, style) / 2;
     const baseline = dy + TYPE[style].size * TO_BASELINE;
-    stamps.texts.push({ x, y, dx: left, dy: baseline, text, font: fonts[style], paint: ink(color) });
+    const blob = textBlobs.getBlob(text, fonts[style], style);
+    stamps.texts.push({ x, y, dx: left, dy: baseline, blob, paint: ink(color) });
   }
 
   const tagOf = new Map(marks.tags.map((tag) => [tag.marker, tag]));
@@ -59,7 +69,7 @@ export function stampsOf(marks: Marks, chosenId: string | undefined, lettering: 
     stamps.sprites.push({ x, y, dx: -SPRITE_SIZE / 2, dy: -SPRITE_SIZE / 2, image });
     if (members.length > 1) {
       const style = members.length < 100 ? 'count' : 'small';
-      write(String(members.length), style, glyphColor(face, colors), { x, y, dx: 0, dy: 0 });
+      addText(String(members.length), style, glyphColor(face, colors), { x, y, dx: 0, dy: 0 });
     }
 
     const tag = tagOf.get(marker);
@@ -74,7 +84,7 @@ export function stampsOf(marks: Marks, chosenId: string | undefined, lettering: 
       stamps.capsules.push({ ...corner, width, height, paint: ink(color) });
     });
     const color = isAlarm ? colors.white : isAway ? colors.quiet : colors.ink;
-    write(tag.text, 'value', color, { x, y, dx: tag.offset.x, dy: tag.offset.y });
+    addText(tag.text, 'value', color, { x, y, dx: tag.offset.x, dy: tag.offset.y });
   });
 
   for (const label of marks.labels) {
@@ -82,7 +92,7 @@ export function stampsOf(marks: Marks, chosenId: string | undefined, lettering: 
     let top = -label.height / 2;
     for (const line of label.lines) {
       const { height } = TYPE[line.style];
-      write(line.text, line.style, labelColor(label, line, colors), {
+      addText(line.text, line.style, labelColor(label, line, colors), {
         x: label.x,
         y: label.y,
         dx: 0,
@@ -96,15 +106,15 @@ export function stampsOf(marks: Marks, chosenId: string | undefined, lettering: 
 
 export function drawStamps(canvas: SkCanvas, { sprites, capsules, texts, spritePaint }: Stamps, scale: number): void {
   'worklet';
-  const place = (metres: number, points: number): number => toPixel(metres * scale) + points;
+  const projectAxis = (metres: number, points: number): number => toPixel(metres * scale) + points;
   for (const { x, y, dx, dy, image } of sprites) {
-    const box = { x: place(x, dx), y: place(y, dy), width: SPRITE_SIZE, height: SPRITE_SIZE };
+    const box = { x: projectAxis(x, dx), y: projectAxis(y, dy), width: SPRITE_SIZE, height: SPRITE_SIZE };
     canvas.drawImageRect(image, WHOLE_SPRITE, box, spritePaint, true);
   }
   for (const { x, y, dx, dy, width, height, paint } of capsules) {
-    const rect = { x: place(x, dx), y: place(y, dy), width, height };
+    const rect = { x: projectAxis(x, dx), y: projectAxis(y, dy), width, height };
     canvas.drawRRect({ rect, rx: height / 2, ry: height / 2 }, paint);
   }
-  for (const { x, y, dx, dy, text, font, paint } of texts)
-    canvas.drawText(text, place(x, dx), place(y, dy), paint, font);
+  for (const { x, y, dx, dy, blob, paint } of texts)
+    canvas.drawTextBlob(blob, projectAxis(x, dx), projectAxis(y, dy), paint);
 }
