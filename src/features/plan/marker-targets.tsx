@@ -6,8 +6,9 @@ import type { ShownMarks } from '@/components/plan/plan-canvas';
 import type { PlanCamera } from '@/components/plan/use-plan-camera';
 import { MARKER_REACH } from '@/domain/plan/hit';
 
+import type { Target } from './compute-targets';
 import { type Selection, selectionOf } from './selection';
-import { type Target, useRestingTargets } from './use-resting-targets';
+import { useRestingTargets } from './use-resting-targets';
 
 type MarkerTargetsProps = { camera: PlanCamera; shown: ShownMarks; onSelect: (selection: Selection) => void };
 
