@@ -10,8 +10,8 @@ import { useHome } from '@/stores/hooks';
 import { joinFacts } from '../controls/words';
 import { describeDevice } from './kinds';
 
-/** A burst of changes within this time is told once. */
-const COALESCE_MS = 100;
+/** State changes within this interval cause one render. */
+const COALESCE_MS = 250;
 
 function watchTally(
   states: DeviceStates,

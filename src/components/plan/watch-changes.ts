@@ -1,36 +1,44 @@
 import type { Unsubscribe } from '@/lib/emitter';
 import type { DeviceStates } from '@/stores/devices/device-states';
 
-/** A tenth of a second. In frames, so that a phone which is slow to draw is not kept drawing. */
-const HOLD_FRAMES = 6;
+/** The minimum time between two redraws that state changes cause. */
+const THROTTLE_MS = 100;
 
 /**
- * Shows a change at once, and holds those that follow it closely, so that a scenario or a hub that comes back costs two
- * frames. `show` says whether there was anything to draw.
+ * Passes changed device ids to `draw` on the next frame. After `draw` returns true, further changes are batched for
+ * `THROTTLE_MS`, so that a scenario or a reconnected hub costs two redraws.
  */
 export function watchChanges(
   states: Pick<DeviceStates, 'subscribeAll'>,
-  show: (changedIds: readonly string[]) => boolean,
+  draw: (changedIds: readonly string[]) => boolean,
 ): Unsubscribe {
-  const held = new Set<string>();
-  let request: number | undefined;
+  const pendingIds = new Set<string>();
+  let frameRequest: number | undefined;
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function showAfter(frames: number): void {
-    request = requestAnimationFrame(() => {
-      if (frames > 1) return showAfter(frames - 1);
-      const changedIds = [...held];
-      held.clear();
-      request = undefined;
-      if (changedIds.length > 0 && show(changedIds)) showAfter(HOLD_FRAMES);
-    });
+  function flushChanges(): void {
+    const changedIds = [...pendingIds];
+    pendingIds.clear();
+    frameRequest = undefined;
+    if (draw(changedIds)) throttleTimer = setTimeout(endThrottle, THROTTLE_MS);
   }
 
-  const stop = states.subscribeAll((deviceId) => {
-    held.add(deviceId);
-    if (request === undefined) showAfter(1);
+  function requestFlush(): void {
+    if (throttleTimer === undefined) frameRequest ??= requestAnimationFrame(flushChanges);
+  }
+
+  function endThrottle(): void {
+    throttleTimer = undefined;
+    if (pendingIds.size > 0) requestFlush();
+  }
+
+  const unsubscribe = states.subscribeAll((deviceId) => {
+    pendingIds.add(deviceId);
+    requestFlush();
   });
   return () => {
-    stop();
-    if (request !== undefined) cancelAnimationFrame(request);
+    unsubscribe();
+    clearTimeout(throttleTimer);
+    if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
   };
 }

@@ -103,9 +103,11 @@ export function createDeviceStates(
     markStale: (deviceId) => update(deviceId, { fresh: false }),
     setWishes: (deviceId, wishes) => update(deviceId, { wishes }),
     get: (deviceId) => {
-      const live = shown.get(deviceId) ?? derive(deviceId);
-      shown.set(deviceId, live);
-      return live;
+      const cached = shown.get(deviceId);
+      if (cached) return cached;
+      const derived = derive(deviceId);
+      shown.set(deviceId, derived);
+      return derived;
     },
     subscribe: (deviceId, listener) => {
       const emitter = watchers.get(deviceId) ?? createEmitter();
