@@ -52,6 +52,14 @@ test('a crowded room shows one count and its name', () => {
   expect(labels[0].lines[0].text).toBe('Hall');
 });
 
+test('a count marker moves up in a room 44 pt high, so that the name fits below it', () => {
+  const scene = sceneWith({
+    rooms: [{ id: 'Hall', polygon: box(0, 0, 8, 5.5) }],
+    devices: lamps([3, 3], [4, 3], [5, 3]),
+  });
+  expect(laidOut(scene, 8).labels).toMatchObject([{ lines: [{ text: 'Hall' }] }]);
+});
+
 test('case C5: the name of a thin L-shaped room is inside it', () => {
   const polygon = ring([0, 0], [8, 0], [8, 1], [1, 1], [1, 8], [0, 8]);
   const scene = sceneWith({ rooms: [{ id: 'Corridor', polygon }] });
