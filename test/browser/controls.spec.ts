@@ -1,6 +1,7 @@
 import { button, changeDevice, control, launchWith, sheet, TABLET, text } from './support/app';
 import { closeSheet, commandLog, openControls, setNetwork, slide } from './support/controls';
 import { tapMarker } from './support/plan';
+import { countFrameRequests } from './support/frames';
 import { expect, test } from './support/test';
 import { fingers } from './support/touch';
 
@@ -159,24 +160,14 @@ test('the dial follows a finger round, and sends once when it lifts', async ({ p
 });
 
 test('a picture moves only while it is in sight, and never under reduced motion', async ({ page }) => {
-  // In a browser each canvas asks for every frame, drawn or not; an animation asks for more.
-  const framesAsked = () =>
-    page.evaluate(async () => {
-      const ask = requestAnimationFrame;
-      let count = 0;
-      globalThis.requestAnimationFrame = (draw) => (count++, ask(draw));
-      for (let frame = 0; frame < 10; frame++) await new Promise(ask);
-      globalThis.requestAnimationFrame = ask;
-      return Math.round(count / 10) - document.querySelectorAll('canvas').length;
-    });
   await launchWith(page, { devices: ['spa'] }, '/devices/spa');
   await expect(page.getByTestId('device-picture')).toBeVisible();
-  await expect.poll(framesAsked).toBeGreaterThan(0);
+  await expect.poll(() => countFrameRequests(page)).toBeGreaterThan(0);
   await button(page, 'Edit device').tap();
-  await expect.poll(framesAsked).toBe(0);
+  await expect.poll(() => countFrameRequests(page)).toBe(0);
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/devices/spa');
   await expect(text(page, 'Heating to 38.0°')).toBeVisible({ timeout: 90_000 });
-  await expect.poll(framesAsked).toBe(0);
+  await expect.poll(() => countFrameRequests(page)).toBe(0);
 });
