@@ -52,14 +52,14 @@ export function useTally<T extends string | number | boolean>(
   return useSyncExternalStore(subscribe, () => select(tally));
 }
 
-/** The two things most worth knowing about these devices: "3 lights on · 1 offline". */
-export function useSummary(devices: readonly Device[]): string {
+/** Formats the two highest-priority counts ("3 lights on · 1 offline"), or a single alarm if `namesAlarm` is true. */
+export function useSummary(devices: readonly Device[], namesAlarm = true): string {
   const { t } = useTranslation();
   const { states } = useHome();
   return useTally(devices, (tally) => {
     if (devices.length === 0) return t('devices.empty.title');
     const [alarmed, ...others] = tally.alarm;
-    if (alarmed && others.length === 0) {
+    if (namesAlarm && alarmed && others.length === 0) {
       return joinFacts([describeDevice(alarmed, states.get(alarmed.id)).summary, alarmed.name]);
     }
     const told = FACTS.filter((fact) => tally[fact].size > 0).slice(0, 2);

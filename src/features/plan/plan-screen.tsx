@@ -46,7 +46,7 @@ export function PlanScreen({ route, navigation: tab }: BottomTabScreenProps<TabR
     <Screen
       // The rail of a wide window already names the home and sums it up.
       title={isWide ? (plan.floor?.name ?? name) : name}
-      subtitle={isWide ? undefined : <HomeSummary />}
+      subtitle={isWide ? undefined : <HomeSummary namesAlarm={false} />}
       leading="menu"
       actions={
         <>
