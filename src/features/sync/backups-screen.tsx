@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DeleteCloudDataRow } from '@/components/sync/delete-cloud-data-row';
+import { SignInButton } from '@/components/sync/sign-in-button';
 import { useSyncAction } from '@/components/sync/use-sync-action';
 import { momentText, syncErrorMessage } from '@/components/sync/words';
 import { Button } from '@/components/ui/button';
@@ -45,7 +46,7 @@ function SignedOut({ sync }: { sync: CloudSync }): ReactElement {
       title={t('sync.backups.offTitle')}
       message={t(isOff ? 'sync.backups.offMessage' : 'sync.failure.unauthorized', { provider: sync.provider })}
     >
-      <Button label={t(isOff ? 'sync.turnOn' : 'sync.signIn')} busy={isPending} onPress={mutate} />
+      <SignInButton label={t(isOff ? 'sync.turnOn' : 'sync.signIn')} busy={isPending} onPress={mutate} />
     </EmptyState>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SignInButton } from '@/components/sync/sign-in-button';
 import { useSyncAction } from '@/components/sync/use-sync-action';
 import { failureText, momentText } from '@/components/sync/words';
 import { Button } from '@/components/ui/button';
@@ -49,7 +50,11 @@ export function StatusCard({ sync }: { sync: CloudSync }): ReactElement {
         )}
       </View>
       {!isSignedIn(state) ? (
-        <Button label={t(account ? 'sync.signIn' : 'sync.turnOn')} busy={turnOn.isPending} onPress={turnOn.mutate} />
+        <SignInButton
+          label={t(account ? 'sync.signIn' : 'sync.turnOn')}
+          busy={turnOn.isPending}
+          onPress={turnOn.mutate}
+        />
       ) : (
         <Button
           tone="sunken"
