@@ -1,27 +1,40 @@
+import type { Device } from '@domaplan/records';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { frameAround, propertyBounds } from '@/domain/plan/scene';
+import { type Bounds, boundsOf } from '@/domain/geometry';
+import { type Area, propertyBounds } from '@/domain/plan/scene';
+import { floorIdOf } from '@/domain/plan/search';
 import { groundFloor } from '@/domain/records/home-view';
-import { useDevice, useHomeView } from '@/stores/hooks';
+import { useHomeView } from '@/stores/hooks';
 
 import { PlanCanvas } from './plan-canvas';
 import { usePlanCamera } from './use-plan-camera';
 import { useScene } from './use-scene';
 
-/** Enough to know the room by its neighbours. */
-const SURROUNDINGS_METRES = 4.5;
+/** Keeps a strip of the adjacent areas, and markers on the walls, inside the frame. */
+const MARGIN_METRES = 1.2;
+/** In points per metre. A larger preview shows more of the surroundings, not a larger room. */
+const MAX_SCALE = 32;
 
-/** A live picture that takes no touch: the whole property, or the surroundings of one device. It fills its parent. */
-export function PlanPreview({ focusDeviceId }: { focusDeviceId?: string }): ReactElement {
-  const device = useDevice(focusDeviceId);
-  const groundId = useHomeView((view) => groundFloor(view.floors)?.id);
-  const scene = useScene(device?.floorId ?? groundId);
-  const position = device?.position;
-  const bounds = useMemo(
-    () => (position ? frameAround([position], SURROUNDINGS_METRES) : propertyBounds(scene)),
-    [position, scene],
-  );
-  const camera = usePlanCamera({ bounds });
+function getFocusBounds(focus: Device | Area): Bounds | null {
+  const points = 'polygon' in focus ? focus.polygon : focus.position && [focus.position];
+  if (!points) return null;
+  const { minX, minY, maxX, maxY } = boundsOf(points);
+  return {
+    minX: minX - MARGIN_METRES,
+    minY: minY - MARGIN_METRES,
+    maxX: maxX + MARGIN_METRES,
+    maxY: maxY + MARGIN_METRES,
+  };
+}
+
+/** A live plan without gestures, which fills its parent. It frames the device or area `focusId`, or else the property. */
+export function PlanPreview({ focusId }: { focusId?: string }): ReactElement {
+  const focus = useHomeView((view) => view.deviceById.get(focusId ?? '') ?? view.areaById.get(focusId ?? ''));
+  const floorId = useHomeView((view) => (focus && floorIdOf(view, focus)) ?? groundFloor(view.floors)?.id);
+  const scene = useScene(floorId);
+  const bounds = useMemo(() => (focus && getFocusBounds(focus)) ?? propertyBounds(scene), [focus, scene]);
+  const camera = usePlanCamera({ bounds, maxScale: MAX_SCALE });
   useEffect(() => camera.fit(bounds), [camera, bounds]);
-  return <PlanCanvas camera={camera} scene={scene} chosenId={focusDeviceId} />;
+  return <PlanCanvas camera={camera} scene={scene} chosenId={focusId} />;
 }

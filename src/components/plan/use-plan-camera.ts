@@ -26,6 +26,8 @@ type CameraOptions = {
   insets?: Insets;
   /** For drawing, which needs a closer look and space around the plan. */
   free?: boolean;
+  /** In points per metre. Replaces the default zoom limit, and so also caps a fit. */
+  maxScale?: number;
 };
 
 /** The first four functions are worklets, and can be called from either thread. */
@@ -57,11 +59,12 @@ const GLIDE_SECONDS = 0.75;
 /** On a phone a shared value reads as before until the UI thread has taken the new one. */
 const HANDOVER_MS = 100;
 
-function limitsOf({ bounds, start = bounds, insets = {}, free }: CameraOptions, size: Size): CameraLimits {
+function computeLimits(options: CameraOptions, size: Size): CameraLimits {
+  const { bounds, start = bounds, insets = {}, free } = options;
   const stage = stageOf(size, insets);
   const wholeFit = fitCamera(bounds, stage).scale;
   const fitScale = fitCamera(start, stage).scale;
-  const maxScale = fitScale * ZOOM.in;
+  const maxScale = options.maxScale ?? fitScale * ZOOM.in;
   if (!free) return { plan: bounds, stage, minScale: wholeFit * ZOOM.out, fitScale, maxScale };
   const { minX, minY, maxX, maxY } = bounds;
   const space = Math.max(maxX - minX, maxY - minY) / 4;
@@ -81,7 +84,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
   let lastFit: { bounds: Bounds; target: Camera } | undefined;
   const view = makeMutable<Camera>({ x: 0, y: 0, scale: 1 });
   const size = makeMutable(canvas);
-  const limits = makeMutable(limitsOf(options, canvas));
+  const limits = makeMutable(computeLimits(options, canvas));
 
   const stageAbove = (covered = 0): Bounds =>
     stageOf(canvas, { ...options.insets, bottom: Math.max(covered, options.insets?.bottom ?? 0) });
@@ -91,7 +94,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
   };
   const destination = (): Camera => (glide && Date.now() < glide.endsAt ? glide.target : view.get());
   const fitted = (bounds: Bounds, covered?: number): Camera => {
-    const target = fitCamera(bounds, stageAbove(covered), limitsOf(options, canvas).maxScale);
+    const target = fitCamera(bounds, stageAbove(covered), computeLimits(options, canvas).maxScale);
     lastFit = { bounds, target };
     return target;
   };
@@ -136,7 +139,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
       const isUnmoved = canvas.width === 0 || dequal(lastFit?.target, destination());
       const hasTurned = width !== canvas.width;
       canvas = { width, height };
-      limits.set(limitsOf(options, canvas));
+      limits.set(computeLimits(options, canvas));
       if (isUnmoved || hasTurned) {
         const target = fitted(isUnmoved && lastFit ? lastFit.bounds : (options.start ?? options.bounds));
         glide = { target, endsAt: Date.now() + HANDOVER_MS };
@@ -150,7 +153,7 @@ function createCamera(initial: CameraOptions): { camera: PlanCamera; configure: 
     camera,
     configure: (next) => {
       options = next;
-      limits.set(limitsOf(options, canvas));
+      limits.set(computeLimits(options, canvas));
     },
   };
 }

@@ -20,7 +20,7 @@ export const PlaceCard = memo(function PlaceCard({ device }: { device: Device })
       {device.position ? (
         <>
           <View className={isTablet ? 'h-64' : 'h-44'}>
-            <PlanPreview focusDeviceId={deviceId} />
+            <PlanPreview focusId={deviceId} />
           </View>
           <Row
             label={t('devices.showOnPlan')}
