@@ -18,6 +18,8 @@ async function bundledPackages(): Promise<Set<string>> {
     .filter((file) => file.endsWith('.map'))
     .flatMap((file): string[] => JSON.parse(readFileSync(path.join(output, file), 'utf8')).sources);
   rmSync(output, { recursive: true });
+  // The Expo CLI exits with code 0 when it is terminated by a signal.
+  if (sources.length === 0) throw new Error('expo export wrote no source maps.');
   return new Set(
     sources.flatMap((source) => /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? []),
   );
