@@ -1,5 +1,6 @@
 import { button, changeDevice, control, launch, launchWith, sheet, stored, tab, TABLET, text } from './support/app';
 import { closeSheet, commandLog } from './support/controls';
+import { countFrameRequests } from './support/frames';
 import { restingCentre } from './support/plan';
 import { expect, test } from './support/test';
 import { fingers } from './support/touch';
@@ -138,4 +139,28 @@ test('favorites switch or open at a tap, reorder by drag, and keep their order a
 
   await launch(page, '/plan');
   await expect.poll(async () => (await sofa.boundingBox()).x < (await hall.boundingBox()).x).toBe(true);
+});
+
+test('the favorites strip requests no animation frames at rest', async ({ page }) => {
+  await launchWith(page, { habits: true });
+  await expect(favorite(page, 'Sofa lamp')).toBeVisible();
+  await expect.poll(() => countFrameRequests(page)).toBe(0);
+});
+
+test('a favorite held at the edge of the strip scrolls it', async ({ page }) => {
+  await launchWith(page, { habits: true });
+  const lastFavorite = favorite(page, '').last();
+  const start = await restingCentre(favorite(page, 'Sofa lamp'));
+  await expect(lastFavorite).not.toBeInViewport();
+
+  const touch = await fingers(page);
+  const restingWidth = (await favorite(page, 'Sofa lamp').boundingBox()).width;
+  await touch.send('touchStart', [start]);
+  // The tile is scaled up once its drag has been activated.
+  await expect
+    .poll(async () => (await favorite(page, 'Sofa lamp').boundingBox()).width)
+    .toBeGreaterThan(restingWidth + 5);
+  await touch.send('touchMove', [{ x: 240, y: start.y }]);
+  await touch.send('touchMove', [{ x: 385, y: start.y }]);
+  await expect(lastFavorite).toBeInViewport();
 });

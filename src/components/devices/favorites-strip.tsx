@@ -3,7 +3,6 @@ import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { moveShortcut } from '@/domain/records/shortcuts';
 import { haptics } from '@/lib/haptics';
@@ -11,6 +10,7 @@ import { GUTTER } from '@/lib/layout';
 import { useHome, useHomeView } from '@/stores/hooks';
 
 import { useEdit } from '../feedback/use-edit';
+import { SortableList } from '../ui/sortable-list';
 import { FavoriteTile } from './favorite-tile';
 
 const TILE_HEIGHT = 58;
@@ -42,7 +42,7 @@ export const FavoritesStrip = memo(function FavoritesStrip({ onOpen }: Favorites
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        <Sortable.Grid
+        <SortableList
           rows={1}
           rowHeight={TILE_HEIGHT}
           columnGap={8}
@@ -59,7 +59,6 @@ export const FavoritesStrip = memo(function FavoritesStrip({ onOpen }: Favorites
             dragging.current = true;
             haptics.press();
           }}
-          onOrderChange={haptics.tick}
           onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
           onActiveItemDropped={() => {
             dragging.current = false;

@@ -12,11 +12,11 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RoundButton } from '@/components/ui/round-button';
+import { SortableList } from '@/components/ui/sortable-list';
 import { Text } from '@/components/ui/text';
 import { isControl } from '@/domain/devices/capabilities';
 import { moveShortcut } from '@/domain/records/shortcuts';
 import { layOutWidget } from '@/domain/widgets/layout';
-import { haptics } from '@/lib/haptics';
 import { useDevice, useHomeView } from '@/stores/hooks';
 
 function ItemRow({ item }: { item: Shortcut }): ReactElement | null {
@@ -77,7 +77,7 @@ export function ItemList({ scroller }: { scroller: Scroller }): ReactElement {
   const edit = useEdit();
   const items = useHomeView((view) => view.widgetItems);
   return (
-    <Sortable.Grid
+    <SortableList
       customHandle
       scrollableRef={scroller}
       columns={1}
@@ -87,7 +87,6 @@ export function ItemList({ scroller }: { scroller: Scroller }): ReactElement {
       activeItemScale={1.02}
       dragActivationDelay={0}
       overDrag="vertical"
-      onOrderChange={haptics.tick}
       onDragEnd={({ fromIndex, toIndex }) => edit(moveShortcut('widgetItem', items, fromIndex, toIndex))}
     />
   );

@@ -7,11 +7,11 @@ import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { SortableList } from '@/components/ui/sortable-list';
 import { Text } from '@/components/ui/text';
 import { offeredControls } from '@/domain/devices/capabilities';
 import { actionKey, withActions } from '@/domain/scenarios/draft';
 import type { Action } from '@/domain/scenarios/scenario';
-import { haptics } from '@/lib/haptics';
 
 import { ActionForm } from './action-form';
 import { ActionRow } from './action-row';
@@ -47,7 +47,7 @@ export function ActionsSection({ actions, flagsEmpty, scrollableRef, onChange }:
       </Text>
       {actions.length === 0 && flagsEmpty && <Notice level="warning" message={t('scenarios.obstacle.noActions')} />}
       {actions.length > 0 && (
-        <Sortable.Grid
+        <SortableList
           customHandle
           rowGap={8}
           data={actions}
@@ -58,7 +58,6 @@ export function ActionsSection({ actions, flagsEmpty, scrollableRef, onChange }:
           activeItemScale={1.02}
           activeItemShadowOpacity={0}
           enableActiveItemSnap={false}
-          onOrderChange={haptics.tick}
           onDragEnd={({ data }) => onChange(data)}
           renderItem={({ item, index }) => (
             <ActionRow
