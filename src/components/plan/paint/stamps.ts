@@ -29,6 +29,7 @@ const WHOLE_SPRITE = { x: 0, y: 0, width: SPRITE_PIXELS, height: SPRITE_PIXELS }
 /** Half the height of Inter's capitals, in ems. */
 const TO_BASELINE = 0.364;
 const TAG_EDGE = 0.7;
+const BED_LABEL_PADDING = 5;
 
 function toPixel(points: number): number {
   'worklet';
@@ -88,6 +89,12 @@ export function createStamps(marks: Marks, { chosenId, lettering, colors, textBl
   });
 
   for (const label of marks.labels) {
+    // A bed's texture has too much contrast for text to be drawn directly on it.
+    if ('type' in label.area && label.area.type === 'bed') {
+      const { x, y, height } = label;
+      const width = label.width + BED_LABEL_PADDING;
+      stamps.capsules.push({ x, y, dx: -width / 2, dy: -height / 2, width, height, paint: ink(colors.bed) });
+    }
     if (!canSpell(label.area.name)) continue;
     let top = -label.height / 2;
     for (const line of label.lines) {
