@@ -2,7 +2,7 @@ import { mdiPlus } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Sortable, { type SortableGridProps } from 'react-native-sortables';
+import type { SortableGridProps } from 'react-native-sortables';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
