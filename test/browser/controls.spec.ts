@@ -111,7 +111,8 @@ test('a sensor, a camera and a meter show what they know, and no control', async
   const sensor = await openControls(page, 'Leak sensor');
   await changeDevice(page, 'leak', { leak: true });
   await expect(text(sensor, 'Leak detected').first()).toBeVisible();
-  await expect(text(page, 'Leak detected · Leak sensor')).toBeVisible();
+  await expect(text(page, '1 alarm')).toBeVisible();
+  await expect(button(page.getByRole('alert'), 'Leak detected, Bath · Leak sensor')).toBeVisible();
   await expect(controlsIn(sensor)).toHaveCount(0);
   await closeSheet(page);
 
